@@ -31,10 +31,8 @@ const sharedConfig = {
   ],
 };
 
-const NODE_TEST_PATTERNS = [
-  '<rootDir>/{bench,pipeline,scripts}/**/*.test.ts',
-  '<rootDir>/src/{api,database,domain}/**/*.test.ts',
-];
+/** The modules in these directories load in plain Node. */
+const NODE_DIRECTORIES = ['bench', 'pipeline', 'scripts', 'src/api', 'src/database', 'src/domain'];
 
 module.exports = {
   testTimeout: 60_000,
@@ -43,7 +41,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: NODE_TEST_PATTERNS,
+      testMatch: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
     },
     {
@@ -51,10 +49,8 @@ module.exports = {
       displayName: 'app',
       preset: 'jest-expo',
       resolver: '<rootDir>/test/setup/resolver.js',
-      testMatch: [
-        '<rootDir>/{dev,src,test}/**/*.test.{ts,tsx}',
-        ...NODE_TEST_PATTERNS.map((pattern) => `!${pattern}`),
-      ],
+      testMatch: ['<rootDir>/{dev,src,test}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: NODE_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/setupAppTests.ts'],
     },
