@@ -1,6 +1,10 @@
 import { readStations } from './enrich/climate';
-import { interpolateClimate, STATION_RADIUS_MI, type Station } from './enrich/climateModel';
-import { createNearbyIndex, type FindNearby } from './enrich/nearbyIndex';
+import {
+  createStationFinder,
+  interpolateClimate,
+  type NearbyStation,
+  type Station,
+} from './enrich/climateModel';
 
 const MOUNTAIN_ELEVATION_FT = 6000;
 /** Campsites are farther from a station than stations are from each other. */
@@ -13,11 +17,13 @@ function getPercentile(values: number[], fraction: number): number {
 }
 
 /** Estimates each of `stations` without itself and without the stations within `exclusionRadiusMi`. */
-function measureErrors(stations: Station[], findStations: FindNearby<Station>, exclusionRadiusMi: number) {
+function measureErrors(
+  stations: Station[],
+  findStations: (station: Station) => NearbyStation[],
+  exclusionRadiusMi: number,
+) {
   const errorsByStation = stations.flatMap((station) => {
-    const neighbors = findStations(station, STATION_RADIUS_MI).filter(
-      ({ distanceMi }) => distanceMi > exclusionRadiusMi,
-    );
+    const neighbors = findStations(station).filter(({ distanceMi }) => distanceMi > exclusionRadiusMi);
     const estimate = interpolateClimate(neighbors, station.elevationFt);
     if (estimate === null) return [];
     const getErrors = (series: 'highsF' | 'lowsF') =>
@@ -44,7 +50,7 @@ if (sourceDirectory === undefined)
   throw new Error('Usage: tsx pipeline/validateClimate.ts <source directory>');
 
 const stations = readStations(sourceDirectory);
-const findStations = createNearbyIndex(stations);
+const findStations = createStationFinder(stations);
 const mountainStations = stations.filter(({ elevationFt }) => elevationFt >= MOUNTAIN_ELEVATION_FT);
 
 console.log('Absolute leave-one-out error of the monthly highs and lows, in °F');

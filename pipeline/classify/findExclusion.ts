@@ -1,0 +1,78 @@
+import { selectMatchingKeys } from '../collections';
+import { hasAffirmation, hasSentence } from '../extract/sentences';
+import { hasProperName } from '../names/nameSite';
+import { getProse, isCurrent, joinText, type ExclusionReason, type Place, type SourceRecord } from '../sourceRecord';
+
+const CAMP_NAME = /\bcamp(?:ground|site|ing)?s?\b|\bdispersed\b/i;
+
+/** These apply to any name. */
+const EXCLUDED_NAMES = {
+  closed: /\b(?:closed|decommissioned|abandoned|former|historic camp)\b/i,
+  'group only': /\bgroup\b|\borganization(?:al)?\b/i,
+  'private or youth camp': /\b(?:scouts?|youth|YMCA|4-H|bible|church camp|private|members|employee|staff|host ?site|outfitters?|administrative)\b/i,
+  'not a campsite': /\b(?:rest (?:area|stop)|casino|walmart|truck stop|travel (?:center|plaza)|homeless|encampment$|dump station)/i,
+  'whole area or route': /\b(?:ranger district|byway|backway|field office|WSA)$|\b(?:wilderness|wilderness (?:study )?area|national (?:forest|monument|grassland))$/i,
+} satisfies Partial<Record<ExclusionReason, RegExp>>;
+
+/** These apply to a name that does not also mention camping: "Cabin Creek" and "Elk Picnic Area and Campground" stay. */
+const EXCLUDED_NON_CAMP_NAMES = {
+  'day use only': /\bday[ -]use\b|\bpicnic (?:area|ground|site)|\b(?:interpretive|observation) site/i,
+  'cabin or lookout': /\b(?:cabins?|lookout(?: tower)?|guard station|hut|yurt|lodge|chalet)(?: rental| recreation site)?$/i,
+} satisfies Partial<Record<ExclusionReason, RegExp>>;
+
+const CLOSURE =
+  /\b(?:campground|campsite|camp|site|area|facility) (?:is|are|has been|will (?:be|remain)|remains) (?:\w+ly |now )?closed\b|\b(?:temporarily|permanently|currently) closed|\bclosed (?:due to|until further|indefinitely|to all camping|to camping$|for (?:the )?(?:20\d\d|renovation|repair|construction))|^\W*closed\W*$|\bno longer (?:a campground|open|exists|accessible)|\bmight be closed/i;
+const PARTIAL_OR_SEASONAL_CLOSURE =
+  /\b(?:winter|snow|season(?:al|ally)?|each year|annually|every year|if|when|may be|motor\w*|vehicles|ATVs?|OHVs?|shooting|hunting|fishing|dump station|toilets?|restrooms?|office|loop|boat (?:ramp|launch)|water system|(?:from|between) \w+ \d|(?:nov|dec|oct)\w*)\b/i;
+const CAMPING_BAN =
+  /\bday[ -]use (?:area |site )?only|\bonly (?:for )?day[ -]use|\b(?:is|as) a (?:\w+ )?day[ -]use (?:site|area|facility)|\bno (?:overnight )?camping(?: (?:is )?(?:allowed|permitted|available))?(?: (?:here|at this \w+))?\W*$|\b(?:overnight )?camping is (?:not (?:allowed|permitted)|prohibited)(?: (?:here|at this \w+))?\W*$|\bno overnight (?:use|stays?)\W*$/i;
+const PARTIAL_CAMPING_BAN = /\b(?:there is (?:also )?a day|one|two|\d+) (?:\w+ )?(?:sites?|units?|tables?)\b|\bthere is (?:also )?a day|\b(?:also|beach|shelter|pavilion|boat launch|campground and)\b/i;
+const GROUP_ONLY = /\bgroups? (?:use |camping )?only|\bthis (?:is a )?group (?:camp|site)|^group camp ?site$/i;
+const CAMPSITE_DESCRIPTION =
+  /\b(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|several) (?:[\w-]+ ){0,2}camp(?:ing )? ?(?:sites?|units)\b|\b(?:this|the) (?:[\w-]+ ){0,2}campground (?:is|has|offers)|\bcampsites (?:are|with|have)\b/i;
+const AREA_NAME =
+  /\b(?:river|mountains|hills|trails?|corridor|monument|conservation area|management area|natural area|scenic area|desert|dunes|badlands|valley|canyon|peaks?|plateau|islands|ACEC|SRMA|OHV|vehicle area|environmental concern)\b(?! (?:recreation|rec) site)/i;
+
+function findTextExclusion(record: SourceRecord): ExclusionReason | undefined {
+  const { fee, stayLimit, season, directions } = record.text;
+  const text = joinText(getProse(record), fee, stayLimit, season);
+  if (hasSentence(joinText(text, directions), CLOSURE, PARTIAL_OR_SEASONAL_CLOSURE)) return 'closed';
+  if (hasSentence(text, CAMPING_BAN, PARTIAL_CAMPING_BAN)) return 'day use only';
+  return hasSentence(text, GROUP_ONLY) ? 'group only' : undefined;
+}
+
+function findNameExclusion(name: string): ExclusionReason | undefined {
+  const isMatch = (pattern: RegExp) => pattern.test(name);
+  return (
+    selectMatchingKeys(EXCLUDED_NAMES, isMatch)[0] ??
+    (CAMP_NAME.test(name) ? undefined : selectMatchingKeys(EXCLUDED_NON_CAMP_NAMES, isMatch)[0])
+  );
+}
+
+/** A record from a dataset of mixed content qualifies by its name, or by describing campsites at one spot. */
+function describesCampsite(record: SourceRecord): boolean {
+  const name = record.name ?? '';
+  if (record.isCampsite || CAMP_NAME.test(name)) return true;
+  return !AREA_NAME.test(name) && hasAffirmation(record.text.description ?? '', CAMPSITE_DESCRIPTION);
+}
+
+/** Returns why a free place is not a public overnight campsite, or undefined when it is one. */
+export function findExclusion(place: Place): ExclusionReason | undefined {
+  const currentRecords = place.filter(isCurrent);
+  // A nameless neighbour, such as a private pitch, does not speak for a named place.
+  const namedRecords = currentRecords.filter(hasProperName);
+  const speakingRecords = namedRecords.length > 0 ? namedRecords : currentRecords;
+
+  const reason =
+    findNameExclusion(speakingRecords[0]?.name ?? '') ??
+    speakingRecords.map((record) => record.exclusion ?? findTextExclusion(record)).find(Boolean) ??
+    currentRecords.find((record) => record.exclusion && record.feeFlag === 'free')?.exclusion;
+  if (reason) return reason;
+
+  const bcRecords = currentRecords.filter(({ dataset }) => dataset === 'bc');
+  const isCampsite =
+    bcRecords.length > 0
+      ? bcRecords.some((record) => record.isCampsite || hasAffirmation(getProse(record), CAMP_NAME))
+      : currentRecords.some(describesCampsite);
+  return isCampsite ? undefined : 'not a campsite';
+}

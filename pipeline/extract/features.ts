@@ -1,0 +1,104 @@
+import { selectMatchingKeys } from '../collections';
+import { detectFeature, hasAffirmation, hasSentence, splitSentences } from './sentences';
+
+const WATER_BODY_NAME = String.raw`(?:(?:North|South|East|West|Middle) Fork (?:of )?(?:the )?)?(?:(?:[A-Z][a-z']+ ){1,3}(?:Creek|River|Lake|Reservoir|Pond|Inlet)|Lake [A-Z][a-z]+)`;
+const NAMED_WATERSIDE = new RegExp(
+  String.raw`\b(?:[Oo]n|[Aa]long(?:side)?|[Bb]eside|[Nn]ext to|[Aa]djacent to|(?:banks?|shores?|shoreline|edge|end|side) of) (?:the )?(?!The |This )(${WATER_BODY_NAME})\b(?! (?:[A-Z]|(?:road|trail|drainage|valley|area|canyon|forest)\b)|')`,
+);
+const OTHER_PLACE = /\b(?:miles?|km|kilomet\w+|nearby|trails?|from|drive|views?|fishing (?:on|along)|minutes?)\b/i;
+
+const WATERSIDES = {
+  lake: /\blake(?:side|front|shore)\b|\b(?:on|beside|shores? of|next to) (?:a|the|this) (?:[\w-]+,? ){0,3}(?:lake|reservoir)\b/i,
+  river: /\briver(?:side|front|bank)\b|\b(?:on|along|beside|banks? of|next to) (?:a|the) river\b/i,
+  creek: /\b(?:creek|stream)-?side\b|\b(?:on|along|beside|banks? of|next to) (?:a|the) (?:[\w-]+ ){0,2}(?:creek|stream)\b/i,
+};
+
+const TERRAINS = {
+  meadow: /\b(?:in|beside|edge of|next to|adjacent to|overlook\w*) (?:an?|the) (?:[a-z-]+,? ){0,3}meadow\b/,
+  canyon: /\bin (?:an?|the) (?:[a-z-]+,? ){0,3}canyon\b/,
+  ridge: /\b(?:on|along|atop) (?:an?|the) (?:[a-z-]+,? ){0,2}ridge(?:line|top)?\b/,
+};
+
+/** Case-sensitive, so that place names such as "Pine Creek" do not count. */
+const TREES = {
+  'ponderosa pine': /\b[Pp]onderosa pines?\b/,
+  'lodgepole pine': /\b[Ll]odgepole pines?\b/,
+  pine: /(?<![Pp]onderosa |[Ll]odgepole |[Pp]inyon |Mountain )\bpines?\b(?! (?:beetle|marten))/,
+  fir: /\bfirs?\b/,
+  spruce: /\bspruces?\b/,
+  cedar: /\bcedars?\b/,
+  hemlock: /\bhemlocks?\b/,
+  aspen: /\baspens?\b/,
+  cottonwood: /\bcottonwoods?\b/,
+  oak: /(?<!poison )\boaks?\b/,
+  pinyon: /\bpi(?:ny|\u00f1|n)ons?\b/,
+  juniper: /\bjunipers?\b/,
+  hardwoods: /\bhardwoods?\b/,
+};
+
+const ACTIVITIES = {
+  fishing: /\b(?:fishing(?! (?:licen|regulation))|anglers?|fishermen)\b/i,
+  hiking: /\b(?:hiking|hikers)\b/i,
+  paddling: /\b(?:canoeing|kayaking|paddling|rafting)\b/i,
+  boating: /\bboating\b/i,
+  swimming: /\bswimming\b/i,
+  'mountain biking': /\bmountain bik(?:ing|ers)\b/i,
+  'horseback riding': /\bhorseback riding\b/i,
+  'off-road riding': /\b(?:OHV|ATV|ORV|motorcycle) (?:riding|riders|trails?|enthusiasts)\b/i,
+  climbing: /\brock climb(?:ing|ers)\b/i,
+  hunting: /\b(?:hunting(?! (?:licen|regulation))|hunters)\b/i,
+  'wildlife watching': /\b(?:wildlife (?:viewing|watching)|bird ?watching|birding)\b/i,
+};
+
+const FACILITIES = {
+  'food lockers': /\b(?:bear[ -](?:proof |resistant )?(?:food )?(?:box(?:es)?|lockers?|caches?)|food (?:storage )?(?:lockers?|box(?:es)?))\b/i,
+  'horse corrals': /\bcorrals\b/,
+  'hitching rails': /\bhitch(?:ing)? (?:rails?|posts?|racks?)\b/i,
+  'a boat launch': /\bboat (?:launch|ramp)\b/i,
+};
+
+const NOTICES = {
+  firstCome: /\bfirst[ -]come\b/i,
+  reservationRequired: /(?<!no )\breservations? (?:is |are )?required/i,
+  packOut:
+    /\bpack[ -](?:it[ -])?(?:in\b.{0,12}pack|out\b)|\bno (?:garbage|trash) (?:service|collection|pick|facilit|can|recept)|\b(?:garbage|trash) (?:services?|collection) (?:is |are )?not/i,
+  bears: /\bbear (?:country|habitat|aware)|\b(?:grizzly|bears) (?:\w+ ){0,2}(?:frequent|area|present)|\bfood storage (?:order|requirement|regulation)/i,
+  roughRoad: /\b(?:rough|rocky|rutted),? (?:[\w-]+,? ){0,3}(?:road|access)\b|\b(?:road|access)\b.{0,30}\b(?:is|are|be) (?:\w+,? ){0,3}rough\b/i,
+  loggingTraffic: /\b(?:logging|industrial) (?:trucks?|traffic)|\bactive (?:logging|haul\w*) road/i,
+};
+
+export type Waterside = keyof typeof WATERSIDES;
+export type Terrain = keyof typeof TERRAINS;
+export type Notice = keyof typeof NOTICES;
+
+/** The details that only the description uses. */
+export interface Features {
+  waterBodyName: string | undefined;
+  waterside: Waterside | undefined;
+  terrain: Terrain | undefined;
+  trees: string[];
+  isShaded: boolean;
+  activities: string[];
+  facilities: string[];
+  notices: Notice[];
+}
+
+export function extractFeatures(description: string, rules: string, directions: string): Features {
+  const settingText = splitSentences(description)
+    .filter((sentence) => !OTHER_PLACE.test(sentence))
+    .slice(0, 4)
+    .join('\n');
+  const isInSetting = (pattern: RegExp) => hasAffirmation(settingText, pattern);
+  return {
+    waterBodyName: NAMED_WATERSIDE.exec(settingText)?.[1],
+    waterside: selectMatchingKeys(WATERSIDES, isInSetting)[0],
+    terrain: selectMatchingKeys(TERRAINS, isInSetting)[0],
+    trees: /\b(?:logged|burned|beetle|harvested|removed)\b/i.test(description) ? [] : selectMatchingKeys(TREES, isInSetting),
+    isShaded: hasSentence(settingText, /\b(?:shaded|shady)\b/, /\b(?:no|not|little|ramadas?|shelters?|tables?)\b/i),
+    activities: selectMatchingKeys(ACTIVITIES, (pattern) =>
+      hasSentence(description, pattern, /\b(?:no|not|prohibited|closed|poor)\b/i),
+    ),
+    facilities: selectMatchingKeys(FACILITIES, (pattern) => detectFeature(description, pattern) === true),
+    notices: selectMatchingKeys(NOTICES, (pattern) => hasSentence(`${description}\n${rules}\n${directions}`, pattern)),
+  };
+}

@@ -1,0 +1,69 @@
+const ACRONYMS = new Set(['ATV', 'BLM', 'CCC', 'OHV', 'ORV', 'RV', 'KCL', 'PCT', 'SHT', 'AT', 'WMA', 'DNR', 'PR', 'II', 'III']);
+const MINOR_WORDS = new Set(['a', 'and', 'at', 'by', 'de', 'del', 'du', 'in', 'la', 'near', 'of', 'on', 'the', 'to', 'with']);
+
+const ABBREVIATIONS: [RegExp, string][] = [
+  [/\b(?:cg|campgd|camp ground|campgound|campgroud)\b\.?/gi, 'Campground'],
+  [/\b(?:camp site|camsite|campsite site)\b/gi, 'Campsite'],
+  [/\brec\b\.?/gi, 'Recreation'],
+  [/\bth\b/gi, 'Trailhead'],
+  [/\b(?:cr|crk|ck)\b\.?/gi, 'Creek'],
+  [/\blk\b\.?/gi, 'Lake'],
+  [/\bmtn\b\.?/gi, 'Mountain'],
+  [/\bmtns\b\.?/gi, 'Mountains'],
+  [/\bfk\b\.?/gi, 'Fork'],
+  [/\bres\b\.?/gi, 'Reservoir'],
+  [/\b(?:disp|despersed)\b\.?/gi, 'Dispersed'],
+  [/^E\.? (?=Fork)/i, 'East '],
+  [/^W\.? (?=Fork)/i, 'West '],
+  [/^N\.? (?=Fork)/i, 'North '],
+  [/^S\.? (?=Fork)/i, 'South '],
+];
+
+/** Parentheses hold river miles, districts, codes and remarks; only a direction or position qualifies the name. */
+const PARENTHETICAL = /\s*\((?!(?:upper|middle|lower|north|south|east|west)\b[a-z ]{0,10}\))[^)]*\)?/gi;
+const DISTRICT_SUFFIX = /\s*[-,:]\s*[^-,]*\b(?:ranger district|district|RD|national forest|NF|field office)$/i;
+const INVENTORY_CODE = /\b[A-Z]{1,3}\d+[A-Z]?-User Created|^[A-Z]\d+(?:\.\d+)? ?[LRI]$|\b(?:river )?mile(?:post)? \d+(?:\.\d+)?\b|\b\d{3,}-\d+\b/gi;
+/** A trailing pitch number or letter, also before a final "Campsite": `Elk Flat 3`, `Elk Flat #3 Campsite`, `Elk Flat 3 B`. */
+const PITCH_NUMBER =
+  /(?<!\b(?:road|rd|route|highway|hwy|FR|FS|FSR|trail|lock|dam))(?:\s*[-,]?\s*(?:\bsite\s*)?(?:#\s*|\bno\.? ?|\b)(?:[A-Z]{0,2}-?\d{1,3}[A-Za-z]?|(?<=\s)[A-H])(?:\s*[-&,]\s*\d+)*)+(?=(?:\s+(?:campsites?|camp|site))?$)/i;
+
+const GENERIC_WORD =
+  /\b(?:camp(?:ground|site|ing|s)?s?|sites?|areas?|recreation(?:al)?|dispersed|primitive|rustic|designated|undeveloped|informal|back ?country|free|forest service|national forest|usfs|blm|overnight|spots?|the|and|of|at)\b/g;
+const DESCRIPTIVE_NAME =
+  /^(?:(?:ada|single|double|tent|rv|car|small|large|nice|good|great|flat|open|wild|public|private|walk|hike|boat|in|up|canoe|river|upland|shoreline|roadside|stealth|possible|established|unofficial|unnamed|overflow|only|for|with|no|fee|parking|use|remote|wilderness|boondocking|land|[a-z]|[a-z]{0,2}\d+[a-z]?)(?: |$))*$|^pack out|^no /;
+
+function capitalizeWord(word: string, offset: number, isUpperCaseName: boolean): string {
+  if (ACRONYMS.has(word) && !(isUpperCaseName && word === 'AT')) return word;
+  const lowerCaseWord = word.toLowerCase();
+  if (offset > 0 && word.length > 1 && MINOR_WORDS.has(lowerCaseWord) && word !== 'La') return lowerCaseWord;
+  const isShouted = word === word.toUpperCase() && (isUpperCaseName || word.length > 3);
+  const recased = word.charAt(0).toUpperCase() + (isShouted ? lowerCaseWord : word).slice(1);
+  return recased.replace(/^Mc([a-z])/, (_, letter: string) => `Mc${letter.toUpperCase()}`);
+}
+
+/** Returns `rawName` without codes and district suffixes, with abbreviations expanded, in title case. */
+export function cleanName(rawName: string): string {
+  const stripped = rawName.replace(PARENTHETICAL, '').replace(DISTRICT_SUFFIX, '').replace(INVENTORY_CODE, '');
+  const isUpperCaseName = stripped === stripped.toUpperCase();
+  return ABBREVIATIONS.reduce((name, [pattern, expansion]) => name.replace(pattern, expansion), stripped)
+    .replace(/\s+/g, ' ')
+    .replace(/^[\s,:;*-]+|[\s,.:;*-]+$/g, '')
+    .replace(/\p{L}[\p{L}']*/gu, (word, offset: number) => capitalizeWord(word, offset, isUpperCaseName));
+}
+
+export function removePitchNumber(name: string): string {
+  return name.replace(PITCH_NUMBER, '').trim();
+}
+
+/** Returns the words that identify a place, or an empty list for a missing or generic name such as "Camp 3". */
+export function getNameTokens(rawName: string | undefined): string[] {
+  const identifyingText = removePitchNumber(cleanName(rawName ?? ''))
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/['\p{M}]/gu, '')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .replace(GENERIC_WORD, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  return DESCRIPTIVE_NAME.test(identifyingText) ? [] : identifyingText.split(' ').map((token) => token.replace(/(?<=..)s$/, ''));
+}

@@ -1,0 +1,80 @@
+import type { LandType } from '../../src/domain/site';
+import { selectKeys } from '../collections';
+import {
+ 
+  type AccessSignal,
+  type ExclusionReason,
+  type FeeClaim,
+  type StatedFacts,
+} from '../sourceRecord';
+import { toPositiveInteger } from './fields';
+
+export type OsmTags = Partial<Record<string, string>>;
+
+const COMMERCIAL_NAME = /\bRV (?:park|ranch|resort)\b|\bresort\b|\bKOA\b|\bmarina\b/i;
+const FOREST_SERVICE_OPERATOR =
+  /\b(?:USFS|NFS|USDA)\b|^(?:(?:U\.? ?S\.?|United States|National) )?Forest Service|National (?:Forest|Grassland)|Ranger District|fs\.usda\.gov/i;
+const BLM_OPERATOR = /\bBLM\b|Bureau of Land Management/i;
+const PADDLING_OPERATOR = /\b(?:river|water|island|canoe|paddle|paddlers'?) trail|kayak/i;
+const HIKING_OPERATOR = /hiking trail|appalachian (?:trail|mountain)|trail (?:club|conference)/i;
+
+/** Returns true for a value in `yesValues`, false for a value in `noValues`, and otherwise undefined. */
+function parseFlag(value: string | undefined, yesValues = ['yes'], noValues = ['no']): boolean | undefined {
+  if (value === undefined) return undefined;
+  return yesValues.includes(value) ? true : noValues.includes(value) ? false : undefined;
+}
+
+function getVehicleFlag(tags: OsmTags): boolean | undefined {
+  const flags = [parseFlag(tags.caravans), parseFlag(tags.motorhome)];
+  return flags.includes(true) || tags.tourism === 'caravan_site' || (flags.includes(false) ? false : undefined);
+}
+
+export function getOsmFeeFlag(tags: OsmTags): FeeClaim | undefined {
+  if (tags['fee:conditional'] || /[1-9]/.test(tags.charge ?? '')) return 'charged';
+  if (tags.fee === undefined || ['unknown', '?', 'donation'].includes(tags.fee)) return undefined;
+  if (tags.fee !== 'no') return 'charged';
+  const isCommercial = tags.brand !== undefined || COMMERCIAL_NAME.test(tags.name ?? '');
+  const isServiced = tags.power_supply === 'yes' || ['serviced', 'deluxe'].includes(tags.camp_site ?? '');
+  return isCommercial || isServiced ? 'likelyCharged' : 'free';
+}
+
+export function getOsmExclusion(tags: OsmTags): ExclusionReason | undefined {
+  if (tags.end_date) return 'event camp';
+  if (tags.abandoned === 'yes' || tags.disused === 'yes' || tags.opening_hours === 'closed') return 'closed';
+  if (tags.group_only === 'yes') return 'group only';
+  const isRestricted = ['private', 'no', 'customers', 'members', 'discouraged'].includes(tags.access ?? '');
+  if (isRestricted || tags.scout === 'yes' || tags['operator:type'] === 'private') return 'private or youth camp';
+  return undefined;
+}
+
+export function getOsmLandType({ operator, website }: OsmTags): LandType | undefined {
+  const manager = operator ?? website ?? '';
+  if (BLM_OPERATOR.test(manager)) return 'BLM';
+  if (FOREST_SERVICE_OPERATOR.test(manager)) return 'USFS';
+  return operator === undefined ? undefined : 'other';
+}
+
+export function getOsmAccessSignals(tags: OsmTags): AccessSignal[] {
+  const operator = `${tags.operator ?? ''} ${tags.website ?? ''}`;
+  return selectKeys<AccessSignal>({
+    boatOnly: tags.canoe === 'yes' || tags.access === 'canoe' || PADDLING_OPERATOR.test(operator),
+    hikeOnly: HIKING_OPERATOR.test(operator),
+    backcountry: tags.backcountry === 'yes' || tags.motor_vehicle === 'no',
+    highClearance: ['yes', 'recommended'].includes(tags['4wd_only'] ?? ''),
+    vehicleFacts: getVehicleFlag(tags) === true || tags.motor_vehicle === 'yes' || tags.large_vehicles === 'yes',
+  });
+}
+
+export function getOsmFacts(tags: OsmTags): StatedFacts {
+  return {
+    water: parseFlag(tags.drinking_water, ['yes', 'seasonal'], ['no', 'untreated']),
+    toilets: parseFlag(tags.toilets, ['yes', 'vault', 'pit', 'outhouse']),
+    bigRig: getVehicleFlag(tags) === false ? false : parseFlag(tags.large_vehicles, ['yes'], ['no', 'discouraged']),
+    tent: parseFlag(tags.tents, ['yes', 'only']),
+    pets: parseFlag(tags.dog, ['yes', 'leashed', 'unleashed']),
+    fire: parseFlag(tags.openfire ?? tags.firepit ?? tags.fireplace),
+    tables: parseFlag(tags.picnic_table),
+    permitRequired: tags.access === 'permit' || undefined,
+    campsiteCount: toPositiveInteger(tags['capacity:pitches']),
+  };
+}
