@@ -26,9 +26,11 @@ export type ServiceMode = (typeof SERVICE_MODES)[keyof OnlineServices][number];
 const NORMAL_LATENCY_MS = 300;
 const SLOW_LATENCY_MS = 8000;
 
-/** The result in each mode that differs from `normal`. */
-type Responders<Result> = Record<'normal' | 'empty' | 'live', () => Result | Promise<Result>> &
-  Partial<Record<ServiceMode, () => Result>>;
+type Responder<Result> = () => Result | Promise<Result>;
+
+/** A mode without a responder of its own uses `normal`. */
+type Responders<Result> = Record<'normal' | 'empty' | 'live', Responder<Result>> &
+  Partial<Record<ServiceMode, Responder<Result>>>;
 
 const createFailure = (failure: ServiceError['failure']) => () => {
   throw new ServiceError(`The stand-in simulates the failure "${failure}"`, failure);

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { HOUR_MS } from './lifetime';
 import { dateTimeSchema } from './weather';
 
 export const forecastPeriodSchema = z.object({
@@ -17,3 +18,59 @@ export const forecastPeriodSchema = z.object({
 });
 
 export type ForecastPeriod = z.infer<typeof forecastPeriodSchema>;
+
+/** A daytime period and the night after it. Either can be missing at the ends of a forecast. */
+export interface ForecastDay {
+  /** The local date, `YYYY-MM-DD`, on which the day starts or the night began. */
+  date: string;
+  /** "Today", "Tonight" or a weekday. */
+  name: string;
+  day: ForecastPeriod | null;
+  night: ForecastPeriod | null;
+  /** The day, or the night when the day has ended. */
+  firstPeriod: ForecastPeriod;
+  precipitationPct: number | null;
+}
+
+const MAX_DAY_COUNT = 7;
+const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+/** Returns the period's start as if its local time were UTC. */
+const getLocalStartMs = ({ startTime }: ForecastPeriod) => Date.parse(`${startTime.slice(0, 19)}Z`);
+
+const formatIsoDate = (timeMs: number) => new Date(timeMs).toISOString().slice(0, 10);
+
+/** A night that starts after midnight belongs to the previous date. */
+function getPeriodDate(period: ForecastPeriod): string {
+  return formatIsoDate(getLocalStartMs(period) - (period.isDaytime ? 0 : 12 * HOUR_MS));
+}
+
+function getDayName(firstPeriod: ForecastPeriod, date: string, nowMs: number): string {
+  const utcOffsetMs = getLocalStartMs(firstPeriod) - Date.parse(firstPeriod.startTime);
+  if (date <= formatIsoDate(nowMs + utcOffsetMs)) return firstPeriod.isDaytime ? 'Today' : 'Tonight';
+  return WEEKDAY_NAMES[new Date(date).getUTCDay()] ?? date;
+}
+
+/** Groups the periods that have not ended into at most seven days. */
+export function getForecastDays(periods: readonly ForecastPeriod[], nowMs: number): ForecastDay[] {
+  const upcomingPeriods = periods.filter(({ endTime }) => Date.parse(endTime) > nowMs);
+  return upcomingPeriods
+    .flatMap((firstPeriod, index) => {
+      if (!firstPeriod.isDaytime && upcomingPeriods[index - 1]?.isDaytime) return [];
+      const nextPeriod = upcomingPeriods[index + 1];
+      const day = firstPeriod.isDaytime ? firstPeriod : null;
+      const night = day === null ? firstPeriod : nextPeriod?.isDaytime === false ? nextPeriod : null;
+      const chances = [day, night].flatMap((period) => period?.precipitationPct ?? []);
+      const date = getPeriodDate(firstPeriod);
+      const name = getDayName(firstPeriod, date, nowMs);
+      return {
+        date,
+        name,
+        day,
+        night,
+        firstPeriod,
+        precipitationPct: chances.length > 0 ? Math.max(...chances) : null,
+      };
+    })
+    .slice(0, MAX_DAY_COUNT);
+}
