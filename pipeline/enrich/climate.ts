@@ -4,14 +4,9 @@ import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import * as z from 'zod/mini';
 
-import type { Coordinate } from '../../src/domain/geo';
 import type { Climate, Site } from '../../src/domain/site';
-import { interpolateClimate, STATION_RADIUS_MI, type Station } from './climateModel';
-import { createNearbyIndex, type FindNearby } from './nearbyIndex';
-
-interface ElevationSample extends Coordinate {
-  elevationFt: number;
-}
+import { createPointIndex, METERS_PER_MILE, type Neighbor } from '../pointIndex';
+import { createStationFinder, interpolateClimate, type Station } from './climateModel';
 
 type ClimateSite = Pick<Site, 'lat' | 'lon' | 'elevationFt' | 'country'>;
 
@@ -48,14 +43,9 @@ export function readStations(sourceDirectory: string): Station[] {
   });
 }
 
-/** Returns the median of the elevations around `coordinate` if the terrain is flat, otherwise `null`. */
-function getFlatTerrainElevationFt(
-  findSamples: FindNearby<ElevationSample>,
-  coordinate: Coordinate,
-): number | null {
-  const elevationsFt = findSamples(coordinate, RELIEF_RADIUS_MI)
-    .map(({ item }) => item.elevationFt)
-    .sort((first, second) => first - second);
+/** Returns the median elevation of `samples` if they show flat terrain, otherwise `null`. */
+function getFlatTerrainElevationFt(samples: Neighbor<{ elevationFt: number }>[]): number | null {
+  const elevationsFt = samples.map(({ item }) => item.elevationFt).sort((first, second) => first - second);
   const reliefFt = Math.max(...elevationsFt) - Math.min(...elevationsFt);
   if (elevationsFt.length < MIN_RELIEF_SAMPLE_COUNT || reliefFt > MAX_FLAT_RELIEF_FT) return null;
   return elevationsFt[Math.floor(elevationsFt.length / 2)] ?? null;
@@ -67,16 +57,15 @@ function getFlatTerrainElevationFt(
  */
 export function createClimateEstimator(sourceDirectory: string): (site: ClimateSite) => Climate | null {
   const stations = readStations(sourceDirectory);
-  const findStations = createNearbyIndex(stations);
+  const findStations = createStationFinder(stations);
   // Stations are mostly in valleys, so the relief also needs the elevations of campsites.
   const campsiteSamples = readElevationRows(sourceDirectory, 'point-samples.csv').map(({ sample }) => sample);
-  const findSamples = createNearbyIndex<ElevationSample>([...stations, ...campsiteSamples]);
+  const findSamples = createPointIndex([...stations, ...campsiteSamples], (sample) => sample);
 
   return (site) => {
     if (site.country !== 'US') return null;
-    const elevationFt = site.elevationFt ?? getFlatTerrainElevationFt(findSamples, site);
-    return elevationFt === null
-      ? null
-      : interpolateClimate(findStations(site, STATION_RADIUS_MI), elevationFt);
+    const elevationFt =
+      site.elevationFt ?? getFlatTerrainElevationFt(findSamples(site, RELIEF_RADIUS_MI * METERS_PER_MILE));
+    return elevationFt === null ? null : interpolateClimate(findStations(site), elevationFt);
   };
 }

@@ -1,13 +1,17 @@
 import type { Coordinate } from '../../src/domain/geo';
 import type { Climate } from '../../src/domain/site';
-import type { Neighbor } from './nearbyIndex';
+import { createPointIndex, METERS_PER_MILE } from '../pointIndex';
 
 export interface Station extends Coordinate, Climate {
   elevationFt: number;
 }
 
-/** The radius of the stations that `interpolateClimate` expects. */
-export const STATION_RADIUS_MI = 120;
+export interface NearbyStation {
+  station: Station;
+  distanceMi: number;
+}
+
+const STATION_RADIUS_MI = 120;
 
 /** In the ranking of stations, this many feet of elevation difference count as one mile. */
 const FEET_PER_EFFECTIVE_MILE = 60;
@@ -51,13 +55,23 @@ function fitLapseRate(
   return (covariance + defaultRate * DEFAULT_LAPSE_WEIGHT) / (variance + DEFAULT_LAPSE_WEIGHT);
 }
 
+/** Returns a function that lists the stations that can contribute to an estimate at a coordinate. */
+export function createStationFinder(stations: Station[]): (coordinate: Coordinate) => NearbyStation[] {
+  const findNearby = createPointIndex(stations, (station) => station);
+  return (coordinate) =>
+    findNearby(coordinate, STATION_RADIUS_MI * METERS_PER_MILE).map(({ item, distanceM }) => ({
+      station: item,
+      distanceMi: distanceM / METERS_PER_MILE,
+    }));
+}
+
 /**
  * Returns the inverse-distance mean of the nearest `neighbors`, each corrected to `elevationFt`, or `null` if
  * none is within `MAX_EFFECTIVE_DISTANCE_MI`.
  */
-export function interpolateClimate(neighbors: Neighbor<Station>[], elevationFt: number): Climate | null {
+export function interpolateClimate(neighbors: NearbyStation[], elevationFt: number): Climate | null {
   const rankedStations = neighbors
-    .map(({ item: station, distanceMi }) => ({
+    .map(({ station, distanceMi }) => ({
       station,
       effectiveDistanceMi: Math.hypot(
         distanceMi,
@@ -73,7 +87,7 @@ export function interpolateClimate(neighbors: Neighbor<Station>[], elevationFt: 
       station,
       weight: 1 / (effectiveDistanceMi ** 2 + WEIGHT_SMOOTHING_MI ** 2),
     }));
-  const regionalStations = neighbors.map(({ item: station, distanceMi }) => ({
+  const regionalStations = neighbors.map(({ station, distanceMi }) => ({
     station,
     weight: Math.exp(-((distanceMi / LAPSE_BANDWIDTH_MI) ** 2) / 2),
   }));

@@ -5,8 +5,8 @@ import * as z from 'zod/mini';
 import type { Coordinate } from '../../src/domain/geo';
 import type { Site, SupplyPoint } from '../../src/domain/site';
 import { coordinateShape } from '../../src/domain/siteSchema';
+import { createPointIndex, METERS_PER_MILE } from '../pointIndex';
 import { readJsonLines } from '../readers/readJsonLines';
-import { createNearbyIndex } from './nearbyIndex';
 
 const serviceSchema = z.object({
   ...coordinateShape,
@@ -28,21 +28,31 @@ const RESTRICTED_NAME =
 const WATER_FILL_NAME =
   /\b(potable|drinking|fill(ing)?|bulk|free water|water (station|company|co)|visitor center|rv)\b|^water$/i;
 const NON_POTABLE_NAME = /\b(non-?\s?potable|not potable|boil)\b/i;
+/** These supply or pump out boats. */
+const MARINA_NAME = /\b(marina|yacht|boat|safe harbor)\b/i;
 /** Words that only restate the kind of supply. */
 const GENERIC_WORDS =
   /\b(rv|trailer|free|public|campground|sanitary|sanitation|sanidump|sewage|toilet|waste|disposal|dump(ing|station)?|potable|drinking|water|fill(ing)?|taps?|service|station|area)\b|\W/gi;
+
+function joinNames(tags: Service['tags']): string {
+  return [tags.name, tags.operator, tags.brand].join(' ');
+}
+
+/** A campground at a marina also serves vehicles. */
+function servesVehicles({ tags }: Service): boolean {
+  return tags.tourism !== undefined || (tags.waterway === undefined && !MARINA_NAME.test(joinNames(tags)));
+}
 
 function isPublic({ tags }: Service): boolean {
   return (
     PUBLIC_ACCESS_VALUES.includes(tags.access ?? 'yes') &&
     tags.sanitary_dump_station !== 'customers' &&
-    !RESTRICTED_NAME.test(`${tags.name ?? ''} ${tags.operator ?? ''} ${tags.brand ?? ''}`)
+    !RESTRICTED_NAME.test(joinNames(tags))
   );
 }
 
-function isDumpStation({ categories, tags }: Service): boolean {
-  // A `waterway` tag marks a pump-out for boats.
-  return categories.includes('dump') && tags.waterway === undefined;
+function isDumpStation({ categories }: Service): boolean {
+  return categories.includes('dump');
 }
 
 function isWaterFill({ categories, tags }: Service): boolean {
@@ -62,9 +72,9 @@ function getDisplayName({ tags }: Service): string | null {
 }
 
 function createNearestFinder(services: Service[]): (coordinate: Coordinate) => SupplyPoint | null {
-  const findNearby = createNearbyIndex(services);
+  const findNearby = createPointIndex(services, (service) => service);
   return (coordinate) => {
-    const service = findNearby(coordinate, MAX_DISTANCE_MI)[0]?.item;
+    const service = findNearby(coordinate, MAX_DISTANCE_MI * METERS_PER_MILE)[0]?.item;
     if (service === undefined) return null;
     return {
       name: getDisplayName(service),
@@ -77,7 +87,7 @@ function createNearestFinder(services: Service[]): (coordinate: Coordinate) => S
 /** Returns a function that finds the nearest public dump station and drinking-water fill within 60 miles. */
 export function createSupplyFinder(sourceDirectory: string): (coordinate: Coordinate) => Supplies {
   const filePath = path.join(sourceDirectory, 'open', 'osm-services.jsonl');
-  const services = readJsonLines(filePath, serviceSchema).filter(isPublic);
+  const services = readJsonLines(filePath, serviceSchema).filter(isPublic).filter(servesVehicles);
   const findDumpStation = createNearestFinder(services.filter(isDumpStation));
   const findWaterFill = createNearestFinder(services.filter(isWaterFill));
   return (coordinate) => ({ dumpStation: findDumpStation(coordinate), waterFill: findWaterFill(coordinate) });
