@@ -7,47 +7,46 @@ import { searchSites } from '../domain/search';
 import { findNamedState } from '../domain/searchQuery';
 import { sortSitesByDistance, sortSitesByName } from '../domain/sortSites';
 import { getSuggestions } from '../domain/suggestions';
-import { createAppSelector, reuseEqualList } from './createAppSelector';
-import type { RootState } from './store';
+import { createBrowseSelector, reuseEqualList, type BrowseRootState } from './createBrowseSelector';
 
-const selectSites = (state: RootState) => state.catalog.sites;
-const selectTowns = (state: RootState) => state.catalog.towns;
-const selectSearchText = (state: RootState) => state.browse.searchText;
+const selectSites = (state: BrowseRootState) => state.catalog.sites;
+const selectTowns = (state: BrowseRootState) => state.catalog.towns;
+const selectSearchText = (state: BrowseRootState) => state.browse.searchText;
 
 /** The point from which distances are measured. */
-export function selectOrigin(state: RootState): Coordinate | null {
+export function selectOrigin(state: BrowseRootState): Coordinate | null {
   return state.browse.chosenArea ?? state.location.anchor;
 }
 
-export function selectListSort(state: RootState): ListSort {
+export function selectListSort(state: BrowseRootState): ListSort {
   return selectOrigin(state) === null ? 'name' : state.settings.preferences.listSort;
 }
 
-export const selectSitesById = createAppSelector(
+export const selectSitesById = createBrowseSelector(
   [selectSites],
   (sites) => new Map(sites.map((site) => [site.id, site])),
 );
 
-const selectSearchedSites = createAppSelector([selectSites, selectSearchText], searchSites);
+const selectSearchedSites = createBrowseSelector([selectSites, selectSearchText], searchSites);
 
 /** The sites that pass the search and the filters. The list keeps its identity until its sites change. */
-export const selectMatchingSites = createAppSelector(
+export const selectMatchingSites = createBrowseSelector(
   [selectSearchedSites, (state) => state.settings.filters, selectOrigin],
   filterSites,
   reuseEqualList(Object.is),
 );
 
-export const selectMatchingSiteSet = createAppSelector([selectMatchingSites], (sites) => new Set(sites));
+export const selectMatchingSiteSet = createBrowseSelector([selectMatchingSites], (sites) => new Set(sites));
 
 /** Sorts the whole catalog, so a change of filter or search text needs no sort. */
-const selectSortedSites = createAppSelector(
+const selectSortedSites = createBrowseSelector(
   [selectSites, (state) => (selectListSort(state) === 'distance' ? selectOrigin(state) : null)],
   (sites, origin) => (origin === null ? sortSitesByName(sites) : sortSitesByDistance(sites, origin)),
 );
 
-const selectNamedState = createAppSelector([selectSearchText], findNamedState);
+const selectNamedState = createBrowseSelector([selectSearchText], findNamedState);
 
-export const selectListedSites = createAppSelector(
+export const selectListedSites = createBrowseSelector(
   [selectSortedSites, selectMatchingSiteSet, (state) => state.browse.listBounds, selectNamedState],
   (sortedSites, matchingSites, listBounds, namedState) => {
     const sites = sortedSites.filter(
@@ -61,24 +60,24 @@ export const selectListedSites = createAppSelector(
   },
 );
 
-export const selectSiteCountInView = createAppSelector(
+export const selectSiteCountInView = createBrowseSelector(
   [selectMatchingSites, (state) => state.browse.viewport],
   (sites, viewport) => (viewport ? sites.filter((site) => isInBounds(site, viewport.bounds)).length : 0),
 );
 
-export const selectFilterCounts = createAppSelector(
+export const selectFilterCounts = createBrowseSelector(
   [selectSearchedSites, (_state, draftFilters: FilterSettings) => draftFilters, selectOrigin],
   (sites, draftFilters, origin) => getFilterCounts(filterSites(sites, draftFilters, origin)),
 );
 
 /** Site suggestions ignore the filters. */
-export const selectSuggestions = createAppSelector(
+export const selectSuggestions = createBrowseSelector(
   [selectSites, selectTowns, (_state, text: string) => text],
   getSuggestions,
 );
 
 /** Builds the search indexes, which the first keystroke would otherwise wait for. */
-export function prepareSearch(state: RootState): void {
+export function prepareSearch(state: BrowseRootState): void {
   getNameIndex(selectSites(state));
   getNameIndex(selectTowns(state));
 }

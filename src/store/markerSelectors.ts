@@ -6,27 +6,26 @@ import { createClusterIndex, excludeSites, getVisibleClusters } from '../domain/
 import type { MapMarker } from '../domain/mapModel';
 import { createClusterMarker, createPin, getSavedPins } from '../domain/markers';
 import { selectMatchingSites, selectMatchingSiteSet, selectSitesById } from './browseSelectors';
-import { createAppSelector, reuseEqualList } from './createAppSelector';
-import type { RootState } from './store';
+import { createBrowseSelector, reuseEqualList, type BrowseRootState } from './createBrowseSelector';
 
 const CACHED_ZOOM_COUNT = 4;
 
-const selectViewport = (state: RootState) => state.browse.viewport;
-const selectFavorites = (state: RootState) => state.favorites.favoritesBySiteId;
-const selectWaypoints = (state: RootState) => state.favorites.waypointsById;
+const selectViewport = (state: BrowseRootState) => state.browse.viewport;
+const selectFavorites = (state: BrowseRootState) => state.favorites.favoritesBySiteId;
+const selectWaypoints = (state: BrowseRootState) => state.favorites.waypointsById;
 
 /** Returns a function that builds the cluster index of a zoom on first use. */
-const selectClusterIndexGetter = createAppSelector([selectMatchingSites], (sites) =>
+const selectClusterIndexGetter = createBrowseSelector([selectMatchingSites], (sites) =>
   lruMemoize((zoom: number) => createClusterIndex(sites, zoom), { maxSize: CACHED_ZOOM_COUNT }),
 );
 
 /** Includes the favorites and the selection, so a change to either rebuilds no clusters. */
-const selectVisibleClusters = createAppSelector(
+const selectVisibleClusters = createBrowseSelector(
   [selectClusterIndexGetter, selectViewport],
   (getIndex, viewport) => (viewport ? getVisibleClusters(getIndex, viewport) : []),
 );
 
-const selectFavoritePins = createAppSelector(
+const selectFavoritePins = createBrowseSelector(
   [selectFavorites, selectSitesById, selectMatchingSiteSet],
   (favorites, sitesById, matchingSites) =>
     Object.values(favorites).flatMap((favorite) => {
@@ -36,17 +35,17 @@ const selectFavoritePins = createAppSelector(
     }),
 );
 
-const selectWaypointPins = createAppSelector([selectWaypoints], (waypoints) =>
+const selectWaypointPins = createBrowseSelector([selectWaypoints], (waypoints) =>
   Object.values(waypoints).map((waypoint) => createPin('waypoint', waypoint.id, waypoint)),
 );
 
-const selectSavedPins = createAppSelector(
+const selectSavedPins = createBrowseSelector(
   [selectFavoritePins, selectWaypointPins, selectViewport],
   (favoritePins, waypointPins, viewport) =>
     viewport ? getSavedPins(favoritePins, waypointPins, viewport) : { visiblePins: [], pinnedSiteIds: [] },
 );
 
-const selectSelectedPin = createAppSelector(
+const selectSelectedPin = createBrowseSelector(
   [(state) => state.browse.selectedId, selectSitesById, selectFavorites, selectWaypoints],
   (id, sitesById, favorites, waypoints) => {
     if (id === null) return null;
@@ -58,13 +57,13 @@ const selectSelectedPin = createAppSelector(
 );
 
 /** The visible clusters without the sites that have a pin of their own. */
-const selectShownClusters = createAppSelector(
+const selectShownClusters = createBrowseSelector(
   [selectVisibleClusters, selectSavedPins, selectSelectedPin],
   (clusters, { pinnedSiteIds }, selectedPin) =>
     excludeSites(clusters, new Set(selectedPin ? [...pinnedSiteIds, selectedPin.id] : pinnedSiteIds)),
 );
 
-export const selectMapMarkers = createAppSelector(
+export const selectMapMarkers = createBrowseSelector(
   [selectShownClusters, selectSavedPins, selectSelectedPin, selectFavorites],
   (clusters, { visiblePins }, selectedPin, favorites): MapMarker[] => [
     ...clusters.map((cluster) => createClusterMarker(cluster, (siteId) => siteId in favorites)),
@@ -75,7 +74,7 @@ export const selectMapMarkers = createAppSelector(
 );
 
 /** Returns what a press on a cluster does. A cluster that is no longer shown has no sites to choose from. */
-export function selectClusterAction(state: RootState, clusterKey: string): ClusterAction {
+export function selectClusterAction(state: BrowseRootState, clusterKey: string): ClusterAction {
   const viewport = selectViewport(state);
   const cluster = selectShownClusters(state).find(({ key }) => key === clusterKey);
   if (viewport === null || cluster === undefined) return { kind: 'choose', sites: [] };

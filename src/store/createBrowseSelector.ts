@@ -2,14 +2,17 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from './store';
 
+/** The slices that the map, the list and the search read. */
+export type BrowseRootState = Pick<RootState, 'browse' | 'catalog' | 'favorites' | 'location' | 'settings'>;
+
 /**
  * `createSelector` that keeps only its latest result. The default cache keeps a result for every primitive
  * argument, which would retain one list of sites for each search text ever typed.
  */
-export const createAppSelector = createSelectorCreator({
+export const createBrowseSelector = createSelectorCreator({
   memoize: lruMemoize,
   argsMemoize: lruMemoize,
-}).withTypes<RootState>();
+}).withTypes<BrowseRootState>();
 
 /** Selector options that return the previous list when its items are equal, so dependents do not rerun. */
 export function reuseEqualList<T>(areItemsEqual: (first: T, second: T) => boolean) {
