@@ -13,7 +13,6 @@ const ESM_PACKAGES = [
   'kdbush',
   'lucide-react-native',
   'p-queue',
-  'p-throttle',
   'p-timeout',
   'react-error-boundary',
   'react-native',

@@ -5,8 +5,7 @@ export const lightPalette = {
   text: '#1C2528',
   textSecondary: '#586467',
   border: '#E1DCCD',
-  /** The outline of a control that has no fill of its own, such as a switch that is off. */
-  outline: '#8A9092',
+  switchThumb: '#FFFFFF',
   primary: '#00707A',
   onPrimary: '#FFFFFF',
   primaryContainer: '#DDEFEE',
@@ -51,7 +50,7 @@ export const darkPalette: Palette = {
   text: '#E8EEEF',
   textSecondary: '#A0B0B5',
   border: '#314045',
-  outline: '#7C8C91',
+  switchThumb: '#A0B0B5',
   primary: '#4ADBCD',
   onPrimary: '#04222B',
   primaryContainer: '#123638',

@@ -8,6 +8,7 @@ export const typography = {
   screenTitle: { fontFamily: HEADING_FONT, fontSize: 28, lineHeight: 36 },
   siteTitle: { fontFamily: HEADING_FONT, fontSize: 25, lineHeight: 31 },
   sheetTitle: { fontFamily: HEADING_FONT, fontSize: 21, lineHeight: 27 },
+  cardTitle: { fontFamily: HEADING_FONT, fontSize: 19, lineHeight: 24 },
   sectionTitle: { fontFamily: HEADING_FONT, fontSize: 17, lineHeight: 23 },
   button: { fontFamily: HEADING_FONT, fontSize: 15, lineHeight: 20 },
   rowTitle: { fontSize: 16, lineHeight: 21, fontWeight: '500' },

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+
+import { useAppSelector } from '../../hooks/useStore';
+import { ThemeContext, themes } from '../../styles/theme';
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const preference = useAppSelector((state) => state.settings.preferences.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+  return (
+    <ThemeContext value={themes[scheme]}>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}

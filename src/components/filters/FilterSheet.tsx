@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { FilterSettings } from '../../domain/filterSettings';
+import { formatCount } from '../../domain/units';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectFilterCounts } from '../../store/browseSelectors';
+import { filtersApplied, filtersReset } from '../../store/settingsSlice';
+import { spacing } from '../../styles/metrics';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+import { AmenityFilter } from './AmenityFilter';
+import { DistanceFilter } from './DistanceFilter';
+import { ElevationFilter } from './ElevationFilter';
+import { LandFilter } from './LandFilter';
+import { MonthFilter } from './MonthFilter';
+
+function ApplyButton({ draft, onPress }: { draft: FilterSettings; onPress(): void }) {
+  const total = useAppSelector((state) => selectFilterCounts(state, draft).total);
+  return (
+    <Button
+      label={total === 0 ? 'Apply · no sites match' : `Apply · ${formatCount(total, 'site')}`}
+      onPress={onPress}
+      style={styles.applyButton}
+    />
+  );
+}
+
+export function FilterSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }) {
+  const dispatch = useAppDispatch();
+  const appliedFilters = useAppSelector((state) => state.settings.filters);
+  const [editedFilters, setEditedFilters] = useState<FilterSettings | null>(null);
+  const draft = editedFilters ?? appliedFilters;
+  const controlProps = {
+    draft,
+    onChange: (changes: Partial<FilterSettings>) =>
+      setEditedFilters((edited) => ({ ...(edited ?? appliedFilters), ...changes })),
+  };
+
+  function handleClose() {
+    setEditedFilters(null);
+    onClose();
+  }
+
+  function handleReset() {
+    setEditedFilters(null);
+    dispatch(filtersReset());
+  }
+
+  function handleApply() {
+    dispatch(filtersApplied(draft));
+    handleClose();
+  }
+
+  return (
+    <Sheet
+      title="Filters"
+      isOpen={isOpen}
+      onClose={handleClose}
+      footer={
+        <>
+          <Button label="Reset" variant="tonal" onPress={handleReset} style={styles.resetButton} />
+          <ApplyButton draft={draft} onPress={handleApply} />
+        </>
+      }
+    >
+      <AmenityFilter {...controlProps} />
+      <DistanceFilter {...controlProps} />
+      <LandFilter {...controlProps} />
+      <MonthFilter {...controlProps} />
+      <ElevationFilter {...controlProps} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  resetButton: { paddingHorizontal: spacing.xl },
+  applyButton: { flex: 1 },
+});

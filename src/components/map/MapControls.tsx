@@ -1,0 +1,80 @@
+import Layers from 'lucide-react-native/icons/layers';
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '../../domain/units';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectSiteCountInView } from '../../store/browseSelectors';
+import { spacing } from '../../styles/metrics';
+import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
+import { Sheet } from '../common/Sheet';
+import { MapTypePicker } from '../settings/MapTypePicker';
+import { OsmAttribution } from './OsmAttribution';
+
+/** The strip under the controls that holds the provider's logo and the attribution. */
+const ATTRIBUTION_HEIGHT = 32;
+
+interface MapControlsProps {
+  /** The height of the open card, or 0. */
+  bottomInset: number;
+  onLocate(): void;
+  onListSitesInView(): void;
+}
+
+export function MapControls({ bottomInset, onLocate, onListSitesInView }: MapControlsProps) {
+  const siteCount = useAppSelector(selectSiteCountInView);
+  const isDenied = useAppSelector((state) => state.location.permission === 'denied');
+  const isOsm = useAppSelector((state) => state.settings.preferences.mapType === 'osm');
+  const [isMapTypeSheetOpen, setIsMapTypeSheetOpen] = useState(false);
+
+  return (
+    <View style={[styles.controls, { bottom: bottomInset }]}>
+      <View style={styles.buttons}>
+        <IconButton
+          icon={Layers}
+          label="Map type"
+          variant="floating"
+          onPress={() => setIsMapTypeSheetOpen(true)}
+        />
+        <IconButton
+          icon={isDenied ? LocateOff : LocateFixed}
+          label="Locate me"
+          variant="floating"
+          color={isDenied ? 'textSecondary' : 'primary'}
+          onPress={onLocate}
+        />
+      </View>
+      {bottomInset === 0 && (
+        <Chip
+          label={`${formatCount(siteCount, 'site')} in view`}
+          icon={List}
+          isFloating
+          onPress={onListSitesInView}
+        />
+      )}
+      {isOsm && <OsmAttribution />}
+      <Sheet title="Map type" isOpen={isMapTypeSheetOpen} onClose={() => setIsMapTypeSheetOpen(false)}>
+        <MapTypePicker />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: ATTRIBUTION_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  buttons: { gap: spacing.sm },
+});
