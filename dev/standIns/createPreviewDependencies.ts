@@ -1,0 +1,30 @@
+import type { AppDependencies } from '../../src/store/dependencies';
+import { ThemeReportingMap } from '../phone/ThemeReportingMap';
+import { createStandInServices } from '../services/createStandInServices';
+import { getSettings } from '../settings/settingsStore';
+import { loadBundledData } from './bundledData';
+import { connectivity } from './connectivity';
+import { locationProvider } from './location';
+import { documentPicker, links, sharing } from './sharing';
+import { keyValueStorage, openPersistedDatabase } from './storage';
+
+export async function createPreviewDependencies(): Promise<AppDependencies> {
+  const [database, bundledData] = await Promise.all([openPersistedDatabase(), loadBundledData()]);
+  return {
+    get operatingSystem() {
+      return getSettings().platform;
+    },
+    MapView: ThemeReportingMap,
+    database,
+    keyValueStorage,
+    bundledData,
+    // A page cannot clear the browser's HTTP cache, which holds the preview's images.
+    imageCache: { clear: () => Promise.resolve() },
+    location: locationProvider,
+    connectivity,
+    sharing,
+    links,
+    documentPicker,
+    services: createStandInServices((serviceName) => getSettings()[serviceName]),
+  };
+}

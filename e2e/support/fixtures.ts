@@ -1,0 +1,33 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { Preview } from './Preview';
+
+export { expect };
+
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+const isExternalUrl = (url: URL) => url.protocol.startsWith('http') && !LOOPBACK_HOSTS.includes(url.hostname);
+
+export const test = baseTest.extend<{ preview: Preview }>({
+  /** Fails the test on a console warning or error, an uncaught exception or a request to another host. */
+  context: async ({ context }, runTest) => {
+    const faults = new Set<string>();
+    context.on('console', (message) => {
+      const type = message.type();
+      if (type === 'warning' || type === 'error') faults.add(`console.${type}: ${message.text()}`);
+    });
+    context.on('weberror', (webError) => faults.add(`Uncaught ${webError.error().stack}`));
+    await context.route(isExternalUrl, (route) => {
+      faults.add(`Blocked request: ${route.request().url()}`);
+      return route.abort();
+    });
+    // Disconnects Fast Refresh, so that saving a source file does not reload a page during a test.
+    await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+
+    await runTest(context);
+
+    expect([...faults], 'browser faults').toEqual([]);
+  },
+
+  preview: ({ page }, runTest) => runTest(new Preview(page)),
+});
