@@ -1,6 +1,7 @@
 import getTimeZone from '@photostructure/tz-lookup';
 
 import type { Site, SiteSource } from '../src/domain/site';
+import { getEvidenceType } from './classify/classifyFee';
 import { groupBy } from './collections';
 import { describeSite } from './describe/describeSite';
 import type { Enrichers } from './enrich/createEnrichers';
@@ -52,7 +53,7 @@ export function assembleSite(campsite: Campsite, enrichers: Enrichers, id: strin
     timeZone: getTimeZone(position.lat, position.lon),
     climate: enrichers.estimateClimate(core),
     ...enrichers.findSupplies(position),
-    feeEvidence: campsite.feeEvidence.publisher === 'OpenStreetMap' ? 'community' : 'agency',
+    feeEvidence: getEvidenceType(campsite.feeEvidence),
     sources: listSources(campsite),
   };
 }

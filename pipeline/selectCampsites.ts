@@ -1,11 +1,11 @@
 import type { Coordinate } from '../src/domain/geo';
-import { classifyFee } from './classify/classifyFee';
+import { classifyFee, getEvidenceType } from './classify/classifyFee';
 import { findExclusion } from './classify/findExclusion';
-import { groupBy } from './collections';
 import type { Jurisdiction } from './enrich/jurisdiction';
 import { extractFacts, type PlaceFacts } from './extract/extractFacts';
 import { choosePosition } from './join/choosePosition';
 import { getPlaceName } from './names/nameSite';
+import { createPointIndex } from './pointIndex';
 import type { ExclusionReason, Place, SourceRecord } from './sourceRecord';
 
 /** A place that passed every rule. */
@@ -30,6 +30,10 @@ export interface Selection {
 
 type LocateJurisdiction = (position: Coordinate, place: Place) => Jurisdiction | null;
 
+const COINCIDENT_RADIUS_M = 5;
+/** A fee or closed site this close may be the same place under another name. An undated tag gets the wider margin. */
+const CONFLICT_RADIUS_M = { agency: 100, community: 200 };
+
 function hasSignOfRoadAccess({ accessMode, accessSignals }: PlaceFacts): boolean {
   if (accessMode !== null) return accessMode === 'drive' || accessMode === 'highClearance';
   return accessSignals.has('nearRoad') && !accessSignals.has('backcountry');
@@ -51,6 +55,21 @@ function evaluatePlace(place: Place, locateJurisdiction: LocateJurisdiction): Ca
   return { place, name, position, ...jurisdiction, feeEvidence: fee.evidence, facts };
 }
 
+/** Returns the checks of a candidate against its neighbours. */
+function createConflictFinder(candidates: readonly Campsite[], droppedPlaces: readonly DroppedPlace[]): (candidate: Campsite) => ExclusionReason | undefined {
+  const findCandidates = createPointIndex(candidates, ({ position }) => position);
+  const findUnavailable = createPointIndex(
+    droppedPlaces.filter(({ reason }) => reason === 'charges a fee' || reason === 'closed').flatMap(({ place }) => place),
+    (record) => (record.dataset === 'blmAmenities' ? null : record.position),
+  );
+  return ({ position, feeEvidence }) => {
+    // Of two separate places with the same coordinates at least one is misplaced, and nothing says which.
+    if (findCandidates(position, COINCIDENT_RADIUS_M).length > 1) return 'bad coordinates';
+    const radiusM = CONFLICT_RADIUS_M[getEvidenceType(feeEvidence)];
+    return findUnavailable(position, radiusM).length > 0 ? 'beside a fee or closed site' : undefined;
+  };
+}
+
 /** Separates the places that are free public campsites from the others, each with the first rule that it fails. */
 export function selectCampsites(places: readonly Place[], locateJurisdiction: LocateJurisdiction): Selection {
   const candidates: Campsite[] = [];
@@ -61,10 +80,12 @@ export function selectCampsites(places: readonly Place[], locateJurisdiction: Lo
     else candidates.push(result);
   }
 
-  // Of two separate places with identical coordinates at least one is misplaced, and nothing says which.
-  const groups = [...groupBy(candidates, ({ position }) => `${position.lat},${position.lon}`).values()];
-  for (const { place } of groups.filter((group) => group.length > 1).flat()) {
-    droppedPlaces.push({ place, reason: 'bad coordinates' });
+  const findConflict = createConflictFinder(candidates, droppedPlaces);
+  const campsites: Campsite[] = [];
+  for (const candidate of candidates) {
+    const reason = findConflict(candidate);
+    if (reason) droppedPlaces.push({ place: candidate.place, reason });
+    else campsites.push(candidate);
   }
-  return { campsites: groups.filter((group) => group.length === 1).flat(), droppedPlaces };
+  return { campsites, droppedPlaces };
 }

@@ -30,6 +30,7 @@ export type ExclusionReason =
   | 'private or youth camp'
   | 'event camp'
   | 'closed'
+  | 'beside a fee or closed site'
   | 'bad coordinates'
   | 'nameless without road access';
 
@@ -46,6 +47,7 @@ export type AccessSignal =
   | 'backcountry'
   | 'mentionsBoatAccess'
   | 'mentionsHikeAccess'
+  | 'islandName'
   | 'walkIn'
   | 'highClearance'
   | 'vehicleFacts'

@@ -1,9 +1,14 @@
+import type { Site } from '../../src/domain/site';
 import { getProse, isCurrent, joinText, type FeeClaim, type Place, type SourceRecord } from '../sourceRecord';
 import { classifyFeeProse, classifyFeeText } from './feeText';
 
 export type FeeVerdict =
   | { status: 'free'; evidence: SourceRecord }
   | { status: 'charges a fee' | 'no evidence of being free' };
+
+export function getEvidenceType({ publisher }: SourceRecord): Site['feeEvidence'] {
+  return publisher === 'OpenStreetMap' ? 'community' : 'agency';
+}
 
 function getFeeClaim(record: SourceRecord): FeeClaim | undefined {
   const textClaim = classifyFeeText(record.text.fee ?? '');

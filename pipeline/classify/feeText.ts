@@ -3,7 +3,7 @@ import { hasSentence, splitSentences } from '../extract/sentences';
 const PRICE = /\$ ?(?!0+(?:\.0+)?(?![.\d]*[1-9]))\.?\d|\b[1-9]\d*(?:\.\d\d)? (?:dollars|per night|\/ ?night)/i;
 const BARE_FREE = /^(?:no|none|free|\$?0(?:\.00)?)(?:\.|$)/i;
 const FREE_STATEMENT =
-  /\bno[ -](?:(?:camping|overnight|use|user|recreation|nightly|campground|permits?|passes|day use|or|and),? )*(?:fees?|charge|cost)\b(?: (?:or|and) (?:pass(?:es)?|permits?))?(?: (?:is |are )?(?:being |currently )?(?:charged|collected))?|\b(?:camping fees?: |fee[ -])?(?<!-|weed )free\b(?: of charge)?|\$0(?:\.00)?|\bnot a fee site|\bfees are not collected|\bnot charging any use fees/gi;
+  /\bnon?[ -](?:(?:camping|overnight|use|user|recreation|nightly|campground|permits?|passes|day use|or|and),? )*(?:fees?|charge|cost)\b(?: (?:or|and) (?:pass(?:es)?|permits?))?(?: (?:is |are )?(?:being |currently )?(?:charged|collected|assessed))?|\b(?:camping fees?: |fee[ -])?(?<!-|weed )free\b(?: of charge)?|\$0(?:\.00)?|\bnot a fee site|\bfees are not collected|\bnot charging any use fees/gi;
 /** "No fee" that covers only day use, a trail or a road says nothing about the night. */
 const NON_CAMPING_FREE_STATEMENT =
   /\bno day(?:[ -]use)? fees?|\b(?:no fees?|none|no charge|free) (?:is |are )?(?:required )?(?:for|to) (?:day[ -]use|driving|rid\w+|use the)(?! (?:or|and) camping)|^day[ -]use(?! and)[^.]*\b(?:no charge|no fees?|free)/gi;
@@ -24,11 +24,11 @@ export function classifyFeeText(feeText: string): 'free' | 'charged' | undefined
 }
 
 const PROSE_CHARGE =
-  /\b(?:adventure|forest|recreation|discover|boater|parking|annual|day) pass(?:es)?\b.{0,40}\b(?:required|needed)|\brequires? an? [\w ]{0,25} pass\b|\bfee (?:season|site|campground|station|tube|envelope)|\bfees? (?:(?:is|are|will be) )?(?:now )?(?:charged|collected|required|appl(?:y|ies)|payable)|\b(?:a|nightly|camping|overnight|user) fees?\b|\bwith fees\b|\bpay (?:station|site|campground)|\bself[ -]pay/i;
+  /\b(?:adventure|forest|recreation|discover|boater|parking|annual|day) pass(?:es)?\b.{0,40}\b(?:required|needed)|\brequires? an? [\w ]{0,25} pass\b|\bfee (?:season|site|campground|station|tube|envelope)|\bfees? (?:(?:is|are|will be) )?(?:now |still )?(?:charged|collected|required|appl(?:y|ies)|payable)|\b(?:a|nightly|camping|overnight|user|entrance|entry) fees?\b|\bwith fees\b|\bpay (?:station|site|campground)|\bself[ -]pay/i;
 const PROSE_CHARGE_EXCEPTION =
-  /\b(?:no|not|without|free)\b.{0,35}\b(?:fees?|pass)\b|\bfee[ -]free|\b(?:fines?|penalty|punish\w+|firewood|donations?|commercial|fishing regulations|licen[cs]es?|ferry)\b/i;
+  /\b(?:no|non|not|without|free)\b.{0,35}\b(?:fees?|pass)\b|\bfee[ -]free|\b(?:fines?|penalty|punish\w+|firewood|donations?|commercial|fishing regulations|licen[cs]es?|ferry|located nearby)\b/i;
 const PROSE_FREE =
-  /^no fees?$|\bno[ -]fee (?:campground|campsite|site)|\bfee[ -]free (?:campground|campsite|site)|\bthere (?:is|are) no (?:camping |use )?(?:fees?|charge) (?:to camp|for camping|to use this|for this|at this)|\bno fees? for (?:camping|staying)|\bcamping is free\b/i;
+  /^no fees?$|\b(?:this is an?|this|is an?) (?:\w+,? )?non?[ -]fee\b|\bfee[ -]free (?:campground|campsite|site)|\bthere (?:is|are) no (?:camping |use )?(?:fees?|charge) (?:to camp|for camping|to use this|for this|at this)|\bno fees? for (?:camping|staying)|\bcamping is free\b/i;
 
 /** Classifies descriptive text, in which only an unambiguous sentence about the site's own fee counts. */
 export function classifyFeeProse(prose: string): 'free' | 'charged' | undefined {

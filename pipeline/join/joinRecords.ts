@@ -4,7 +4,7 @@ import { createPointIndex, getDistanceM } from '../pointIndex';
 import { DATASETS, type Place, type SourceRecord } from '../sourceRecord';
 import { compareNames, type NameRelation } from './compareNames';
 
-export const SAME_NAME_RADIUS_M = 2000;
+const SAME_NAME_RADIUS_M = 2000;
 
 /** A citation can point to a parent area or to a neighbour, so it joins only as far as the names agree. */
 const REFERENCE_RADIUS_M: Record<NameRelation, number> = {
@@ -17,8 +17,8 @@ const REFERENCE_RADIUS_M: Record<NameRelation, number> = {
 const NAMELESS_REFERENCE_RADIUS_M = 2000;
 
 /** How close differently worded names from different datasets must be to denote one place. */
-const VARIANT_NAME_RADIUS_M: Partial<Record<NameRelation, number>> = { similar: 800, related: 300, unrelated: 100 };
-const NAMELESS_RADIUS_M = { withFeeClaim: 250, withoutFeeClaim: 100 };
+const VARIANT_NAME_RADIUS_M: Record<NameRelation, number> = { same: SAME_NAME_RADIUS_M, similar: 800, related: 300, unrelated: 100, distinct: 60 };
+const NAMELESS_RADIUS_M = { withFeeClaim: 300, withoutFeeClaim: 100 };
 
 interface Node {
   record: SourceRecord;
@@ -78,7 +78,7 @@ function joinByName(namedNodes: Node[], findNeighbors: FindNeighbors): void {
 
   for (const { node, item, relation } of pairs) if (relation === 'same') mergeGroups(node, item);
   for (const { node, item, relation, distanceM } of pairs) {
-    const isVariant = distanceM <= (VARIANT_NAME_RADIUS_M[relation] ?? -1);
+    const isVariant = distanceM <= VARIANT_NAME_RADIUS_M[relation];
     const isSameDataset = node.record.dataset === item.record.dataset;
     if (isVariant && !isSameDataset && !areListedSeparately(node, item)) mergeGroups(node, item);
   }

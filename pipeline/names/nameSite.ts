@@ -1,9 +1,11 @@
 import type { CompassPoint } from '../../src/domain/geo';
 import type { NearestTown } from '../../src/domain/site';
-import type { Place, SourceRecord } from '../sourceRecord';
-import { cleanName, getNameTokens, removePitchNumber } from './cleanName';
+import type { Dataset, Place, SourceRecord } from '../sourceRecord';
+import { CAMP_NAME, cleanName, getNameTokens, removePitchNumber } from './cleanName';
 
 const MAX_NAMING_TOWN_DISTANCE_MI = 20;
+
+const UNPREFERRED_NAME_DATASETS: Dataset[] = ['osm', 'usfsArchive'];
 
 const DIRECTION_NAMES: Record<CompassPoint, string> = {
   N: 'north',
@@ -23,11 +25,16 @@ export function hasProperName(record: SourceRecord): boolean {
 /** Returns the name that the records give the place, or null when they give none or a generic one. */
 export function getPlaceName(place: Place): string | null {
   const namedRecords = place.filter(hasProperName);
-  const record = namedRecords.find(({ name = '' }) => name !== name.toUpperCase()) ?? namedRecords[0];
+  const mixedCaseRecords = namedRecords.filter(({ name = '' }) => name !== name.toUpperCase());
+  // "Elk Flat Campground" from a second agency record reads better than "Elk Flat Trail" from the first.
+  const record =
+    mixedCaseRecords.find(({ dataset, name = '' }) => dataset === 'bc' || (!UNPREFERRED_NAME_DATASETS.includes(dataset) && CAMP_NAME.test(name))) ??
+    mixedCaseRecords[0] ??
+    namedRecords[0];
   if (!record) return null;
 
   const name = cleanName(record.name ?? '');
-  if (record.dataset === 'bc') return /\b(?:camp|site|recreation)/i.test(name) ? name : `${name} Recreation Site`;
+  if (record.dataset === 'bc') return /\b(?:campground|camp$|(?:camp)?site|recreation)/i.test(name) ? name : `${name} Recreation Site`;
   const hasSeveralPitches = new Set(place.filter(({ dataset }) => dataset === record.dataset).map(({ key }) => key)).size > 1;
   if (hasSeveralPitches) return removePitchNumber(name).replace(/\b(Campsite|Site)$/, '$1s');
   return record.dataset === 'blmPoints' ? removePitchNumber(name) : name;

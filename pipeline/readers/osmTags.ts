@@ -12,8 +12,11 @@ import { toPositiveInteger } from './fields';
 export type OsmTags = Partial<Record<string, string>>;
 
 const COMMERCIAL_NAME = /\bRV (?:park|ranch|resort)\b|\bresort\b|\bKOA\b|\bmarina\b/i;
+const PRIVATE_OPERATOR = /\b(?:LLC|Inc|Corporation|ministries|property owners|adventures)\b/i;
+/** Mappers also put `backcountry=yes` on rustic roadside parks, which these names identify. */
+const ROADSIDE_NAME = /\b(?:(?:county|city|village) park|dam|OHV area|trail ?head|highway)\b/i;
 const FOREST_SERVICE_OPERATOR =
-  /\b(?:USFS|NFS|USDA)\b|^(?:(?:U\.? ?S\.?|United States|National) )?Forest Service|National (?:Forest|Grassland)|Ranger District|fs\.usda\.gov/i;
+  /\b(?:USFS|NFS|USDA)\b|^(?:(?:U\.? ?S\.?|United States|National) )?Forest(?:ry)? Servi|Nat\w+al (?:Forest|Grassland)|Ranger District|fs\.usda\.gov/i;
 const BLM_OPERATOR = /\bBLM\b|Bureau of Land Management/i;
 const PADDLING_OPERATOR = /\b(?:river|water|island|canoe|paddle|paddlers'?) trail|kayak/i;
 const HIKING_OPERATOR = /hiking trail|appalachian (?:trail|mountain)|trail (?:club|conference)/i;
@@ -29,13 +32,18 @@ function getVehicleFlag(tags: OsmTags): boolean | undefined {
   return flags.includes(true) || tags.tourism === 'caravan_site' || (flags.includes(false) ? false : undefined);
 }
 
+function isInNationalPark({ operator, website }: OsmTags): boolean {
+  return /National Park|Park Service|\bNPS\b|nps\.gov|Parks Canada/i.test(`${operator} ${website}`);
+}
+
 export function getOsmFeeFlag(tags: OsmTags): FeeClaim | undefined {
   if (tags['fee:conditional'] || /[1-9]/.test(tags.charge ?? '')) return 'charged';
   if (tags.fee === undefined || ['unknown', '?', 'donation'].includes(tags.fee)) return undefined;
   if (tags.fee !== 'no') return 'charged';
   const isCommercial = tags.brand !== undefined || COMMERCIAL_NAME.test(tags.name ?? '');
   const isServiced = tags.power_supply === 'yes' || ['serviced', 'deluxe'].includes(tags.camp_site ?? '');
-  return isCommercial || isServiced ? 'likelyCharged' : 'free';
+  // The tag does not account for a national park's entrance fee or paid wilderness permit.
+  return isCommercial || isServiced || isInNationalPark(tags) ? 'likelyCharged' : 'free';
 }
 
 export function getOsmExclusion(tags: OsmTags): ExclusionReason | undefined {
@@ -43,7 +51,8 @@ export function getOsmExclusion(tags: OsmTags): ExclusionReason | undefined {
   if (tags.abandoned === 'yes' || tags.disused === 'yes' || tags.opening_hours === 'closed') return 'closed';
   if (tags.group_only === 'yes') return 'group only';
   const isRestricted = ['private', 'no', 'customers', 'members', 'discouraged'].includes(tags.access ?? '');
-  if (isRestricted || tags.scout === 'yes' || tags['operator:type'] === 'private') return 'private or youth camp';
+  const isPrivate = tags['operator:type'] === 'private' || PRIVATE_OPERATOR.test(tags.operator ?? '');
+  if (isRestricted || isPrivate || tags.scout === 'yes') return 'private or youth camp';
   return undefined;
 }
 
@@ -59,7 +68,7 @@ export function getOsmAccessSignals(tags: OsmTags): AccessSignal[] {
   return selectKeys<AccessSignal>({
     boatOnly: tags.canoe === 'yes' || tags.access === 'canoe' || PADDLING_OPERATOR.test(operator),
     hikeOnly: HIKING_OPERATOR.test(operator),
-    backcountry: tags.backcountry === 'yes' || tags.motor_vehicle === 'no',
+    backcountry: (tags.backcountry === 'yes' && !ROADSIDE_NAME.test(tags.name ?? '')) || tags.motor_vehicle === 'no',
     highClearance: ['yes', 'recommended'].includes(tags['4wd_only'] ?? ''),
     vehicleFacts: getVehicleFlag(tags) === true || tags.motor_vehicle === 'yes' || tags.large_vehicles === 'yes',
   });

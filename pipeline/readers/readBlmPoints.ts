@@ -26,6 +26,8 @@ const CAPTURES = [
 ];
 
 const FEE_FLAGS: Record<string, FeeClaim> = { 'No Fee': 'free', Fee: 'charged' };
+/** Areas whose points are typed "No Fee" although BLM's text for the area states a boater pass or a nightly fee. */
+const FEE_AREA = /deschutes[ -]wild|john[ -]day[ -]wild|gerber-recreation/i;
 const RIVER_CAMP_NAME = /\b[A-Z]\d+\.\d+ ?[LRI]\b|\briver camp\b/i;
 
 export function readBlmPoints(sourceDirectory: string): SourceRecord[] {
@@ -46,7 +48,7 @@ export function readBlmPoints(sourceDirectory: string): SourceRecord[] {
         areaName: row.UNIT_NAME,
         isCampsite: true,
         kind: isPrimitive ? 'primitive' : 'campground',
-        feeFlag: FEE_FLAGS[subtypeSegments.at(-1) ?? ''],
+        feeFlag: FEE_AREA.test(`${row.UNIT_NAME} ${row.WEB_LINK}`) ? 'charged' : FEE_FLAGS[subtypeSegments.at(-1) ?? ''],
         accessSignals: selectKeys<AccessSignal>({
           boatOnly: RIVER_CAMP_NAME.test(row.FET_NAME),
           developedCampground: !isPrimitive,

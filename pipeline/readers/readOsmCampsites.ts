@@ -33,8 +33,8 @@ export function readOsmCampsites(sourceDirectory: string): SourceRecord[] {
     // `near_forest_road` is set only on land that the Forest Service owns.
     landType: getOsmLandType(tags) ?? (row.near_forest_road ? 'USFS' : undefined),
     areaName: tags.operator,
-    isNationalParkUnit: /National Park|\bNPS\b|nps\.gov/i.test(joinText(tags.operator, tags.website)),
-    isCampsite: true,
+    // A `caravan_site` can be a shop's parking lot, and an untagged point can mark a whole area.
+    isCampsite: tags.tourism === 'camp_site' && tags.fee === 'no',
     kind: tags.informal === 'yes' || tags.impromptu === 'yes' ? 'dispersed' : tags.camp_site === 'basic' ? 'primitive' : undefined,
     feeFlag: getOsmFeeFlag(tags),
     exclusion: getOsmExclusion(tags),

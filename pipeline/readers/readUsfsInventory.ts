@@ -24,6 +24,7 @@ const rowSchema = z.object({
   restrictions: optionalTextField,
   operational_hours: optionalTextField,
   open_season: optionalTextField,
+  seasonal_operational_status: z.string().optional(),
   usda_portal_url: z.string().optional(),
   rec1stop_url: z.string().optional(),
 });
@@ -57,7 +58,8 @@ export function readUsfsInventory(sourceDirectory: string): SourceRecord[] {
         isCampsite: true,
         kind: KINDS[siteType],
         feeFlag: row.fee_charged === 'Y' ? 'charged' : 'unconfirmedFree',
-        exclusion: siteType === 'GROUP CAMPGROUND' ? 'group only' : undefined,
+        // The only file with a status was captured in summer, when CLOSED is not the off season.
+        exclusion: row.seasonal_operational_status === 'CLOSED' ? 'closed' : siteType === 'GROUP CAMPGROUND' ? 'group only' : undefined,
         accessSignals: siteType === 'CAMPGROUND' ? ['developedCampground'] : [],
         text: {
           rules: joinText(row.restrictions, row.operational_hours),

@@ -54,6 +54,7 @@ export function readUsfsOpportunities(sourceDirectory: string): SourceRecord[] {
       : row.markeractivity === 'Group Camping'
         ? 'group only'
         : undefined,
+    accessSignals: row.markeractivity === 'Campground Camping' ? ['developedCampground'] : [],
     text: {
       description: row.recareadescription,
       rules: joinText(row.restrictions, row.reservation_info),
