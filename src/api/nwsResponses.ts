@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 
 import type { ForecastPeriod } from '../domain/forecast';
-import { CLOUD_COVERS, dateTimeSchema, KMH_PER_KT, MPH_PER_KT, type CloudCover } from '../domain/weather';
+import { convertFahrenheitToCelsius, convertMiles, KMH_PER_KNOT } from '../domain/units';
+import { CLOUD_COVERS, dateTimeSchema, type CloudCover } from '../domain/weather';
 import { ALERT_SEVERITIES, type WeatherAlert } from '../domain/weatherAlert';
 
-const KT_PER_M_S = 1.94384;
+const KNOTS_PER_M_S = 1.94384;
 const DISCARDED_QUALITY_FLAGS = ['X', 'Q'];
 
 const CLOUD_COVERS_BY_AMOUNT: Readonly<Record<string, CloudCover>> = {
@@ -20,15 +21,13 @@ const CLOUD_COVERS_BY_AMOUNT: Readonly<Record<string, CloudCover>> = {
 /** Converters to the stored unit, by unit code. */
 type UnitConverters = Readonly<Record<string, (value: number) => number>>;
 
-const convertFahrenheit = (tempF: number) => ((tempF - 32) * 5) / 9;
-
-const TO_CELSIUS: UnitConverters = { degC: (value) => value, degF: convertFahrenheit };
+const TO_CELSIUS: UnitConverters = { degC: (value) => value, degF: convertFahrenheitToCelsius };
 const TO_METERS: UnitConverters = { m: (value) => value };
 const TO_PERCENT: UnitConverters = { percent: Math.round };
 const TO_KNOTS: UnitConverters = {
   kt: (value) => value,
-  'km_h-1': (value) => value / KMH_PER_KT,
-  'm_s-1': (value) => value * KT_PER_M_S,
+  'km_h-1': (value) => value / KMH_PER_KNOT,
+  'm_s-1': (value) => value * KNOTS_PER_M_S,
 };
 
 const optionalTextSchema = z.nullish(z.string());
@@ -58,8 +57,8 @@ function parseWind(speedText: string, direction: string | null): ForecastPeriod[
   const match = /(\d+)(?: to (\d+))? (mph|km\/h)/.exec(speedText);
   if (match === null) return null;
   const [, min, max = min, unit] = match;
-  const unitsPerKt = unit === 'mph' ? MPH_PER_KT : KMH_PER_KT;
-  return { minKt: Number(min) / unitsPerKt, maxKt: Number(max) / unitsPerKt, direction };
+  const knotsPerUnit = (unit === 'mph' ? convertMiles(1, 'km') : 1) / KMH_PER_KNOT;
+  return { minKt: Number(min) * knotsPerUnit, maxKt: Number(max) * knotsPerUnit, direction };
 }
 
 /** Joins the lines that the provider wraps at a fixed width, and keeps paragraphs and list items apart. */

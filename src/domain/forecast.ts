@@ -32,7 +32,7 @@ export interface ForecastDay {
   precipitationPct: number | null;
 }
 
-const MAX_DAY_COUNT = 7;
+export const MAX_FORECAST_DAY_COUNT = 7;
 const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 /** Returns the period's start as if its local time were UTC. */
@@ -72,5 +72,5 @@ export function getForecastDays(periods: readonly ForecastPeriod[], nowMs: numbe
         precipitationPct: chances.length > 0 ? Math.max(...chances) : null,
       };
     })
-    .slice(0, MAX_DAY_COUNT);
+    .slice(0, MAX_FORECAST_DAY_COUNT);
 }

@@ -1,7 +1,8 @@
 import { getDistanceMi, RADIANS_PER_DEGREE, wrapLongitude, type Coordinate } from './geo';
+import { METERS_PER_MILE } from './units';
 
 export function getDistanceM(from: Coordinate, to: Coordinate): number {
-  return getDistanceMi(from, to) * 1609.344;
+  return getDistanceMi(from, to) * METERS_PER_MILE;
 }
 
 export function roundCoordinate({ lat, lon }: Coordinate, decimalCount: number): Coordinate {

@@ -16,3 +16,15 @@ export const photoSchema = z.object({
 });
 
 export type Photo = z.infer<typeof photoSchema>;
+
+/** Flickr's terms require this exact text. */
+export const FLICKR_NOTICE =
+  'This product uses the Flickr API but is not endorsed or certified by SmugMug, Inc.';
+
+export function getPhotoTitle({ title }: Photo): string {
+  return title || 'Untitled';
+}
+
+export function getPhotoLabel(photo: Photo): string {
+  return `${getPhotoTitle(photo)}, photo by ${photo.owner}`;
+}

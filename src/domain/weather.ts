@@ -6,9 +6,6 @@ import { HOUR_MS } from './lifetime';
 export const CLOUD_COVERS = ['Clear', 'Few', 'Scattered', 'Broken', 'Overcast', 'Obscured'] as const;
 export type CloudCover = (typeof CLOUD_COVERS)[number];
 
-export const MPH_PER_KT = 1.15078;
-export const KMH_PER_KT = 1.852;
-
 export const dateTimeSchema = z.iso.datetime({ offset: true });
 
 /** A `null` reading means not reported, which is different from zero. */

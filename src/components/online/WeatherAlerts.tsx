@@ -1,0 +1,109 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { formatAlertTitle } from '../../domain/onlineText';
+import type { WeatherAlert } from '../../domain/weatherAlert';
+import type { LoadState } from '../../hooks/useOnlineResource';
+import { radii, sizes, spacing } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Skeleton, SkeletonShape } from './Skeleton';
+
+const ICON_SIZE = 18;
+
+interface WeatherAlertsProps {
+  alerts: WeatherAlert[];
+  state: LoadState;
+  timeZone: string | null;
+  nowMs: number;
+}
+
+/** Takes the height of one banner in every state. Only a current, successful check reads as "no alerts". */
+export function WeatherAlerts({ alerts, state, timeZone, nowMs }: WeatherAlertsProps) {
+  const styles = useStyles();
+
+  if (alerts.length === 0 && state.isPending) {
+    return (
+      <Skeleton label="Loading alerts">
+        <SkeletonShape height={sizes.touchTarget} style={styles.skeleton} />
+      </Skeleton>
+    );
+  }
+
+  const hasFailed = state.failure !== null;
+  return (
+    <View style={styles.alerts}>
+      {alerts.map((alert) => (
+        <AlertBanner key={alert.id} alert={alert} title={formatAlertTitle(alert, timeZone, nowMs)} />
+      ))}
+      {(alerts.length === 0 || hasFailed) && (
+        <View style={[styles.row, styles.status]}>
+          <Icon
+            icon={hasFailed ? CircleQuestionMark : ShieldCheck}
+            color={hasFailed ? 'warning' : 'primary'}
+            size={ICON_SIZE}
+          />
+          <Text variant="label" color={hasFailed ? 'warning' : 'textSecondary'} style={styles.title}>
+            {hasFailed ? 'Couldn’t check for new alerts' : 'No active alerts'}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function AlertBanner({
+  alert: { headline, description, instruction },
+  title,
+}: {
+  alert: WeatherAlert;
+  title: string;
+}) {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const summary = [headline, description].filter(Boolean).join('\n\n');
+
+  return (
+    <View style={styles.banner}>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.row}>
+        <Icon icon={TriangleAlert} color="warning" size={ICON_SIZE} />
+        <Text variant="label" color="warning" style={styles.title}>
+          {title}
+        </Text>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="warning" size={ICON_SIZE} />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.details}>
+          {instruction !== null && <Text variant="label">{instruction}</Text>}
+          <Text variant="secondary">
+            {summary || 'The National Weather Service gave no further details.'}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  alerts: { gap: spacing.sm },
+  skeleton: { borderRadius: radii.tile },
+  banner: { borderRadius: radii.tile, backgroundColor: colors.warningContainer },
+  status: { borderRadius: radii.tile, backgroundColor: colors.background },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  title: { flex: 1 },
+  details: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+}));
