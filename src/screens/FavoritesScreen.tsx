@@ -1,5 +1,29 @@
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { useCallback } from 'react';
 
-export function FavoritesScreen() {
-  return <ScreenHeader title="Favorites" />;
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { EmptyFavorites } from '../components/favorites/EmptyFavorites';
+import { FavoriteList } from '../components/favorites/FavoriteList';
+import { FavoritesMenu } from '../components/favorites/FavoritesMenu';
+import { ImportSheet } from '../components/favorites/ImportSheet';
+import { useGpxImport } from '../hooks/useGpxImport';
+import { useAppSelector } from '../hooks/useStore';
+import { selectSavedPlaces } from '../store/favoriteSelectors';
+import type { TabScreenProps } from './routes';
+
+export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
+  const places = useAppSelector(selectSavedPlaces);
+  const { isOpen, result, startImport, closeSheet } = useGpxImport();
+  const openPlace = useCallback((id: string) => navigation.navigate('SiteDetail', { id }), [navigation]);
+
+  return (
+    <>
+      <ScreenHeader title="Favorites" trailing={<FavoritesMenu onImport={startImport} />} />
+      {places.length === 0 ? (
+        <EmptyFavorites onExplore={() => navigation.navigate('Map')} onImport={startImport} />
+      ) : (
+        <FavoriteList places={places} onPlacePress={openPlace} />
+      )}
+      <ImportSheet isOpen={isOpen} result={result} onClose={closeSheet} onRetry={startImport} />
+    </>
+  );
 }

@@ -101,16 +101,14 @@ const restorePlace = (id: string) =>
     },
   );
 
-/** Writes every note draft, starring its site if needed. Keystrokes typed during a write share the next one. */
+/** Writes every note draft, starring its site if needed. Call it inside `enqueueWrite`. */
+export const writeNoteDrafts = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  for (const id of Object.keys(getState().favorites.noteDraftsById)) await dispatch(addPlace(id));
+};
+
+/** Keystrokes typed during a write share the next one. */
 export const saveNoteDrafts = () =>
-  enqueueWrite(async (dispatch, getState) => {
-    const ids = Object.keys(getState().favorites.noteDraftsById);
-    try {
-      for (const id of ids) await dispatch(addPlace(id));
-    } catch {
-      dispatch(noteWriteFailed());
-    }
-  });
+  enqueueWrite((dispatch) => dispatch(writeNoteDrafts()).catch(() => void dispatch(noteWriteFailed())));
 
 export const editNote =
   (id: string, note: string): AppThunk<Promise<void>> =>

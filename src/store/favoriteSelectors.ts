@@ -1,5 +1,6 @@
-import { getPlaceId, type SavedPlace } from '../domain/savedPlace';
-import { createAppSelector, reuseEqualList } from './createAppSelector';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { SavedPlace } from '../domain/savedPlace';
 import type { RootState } from './store';
 
 export function selectSavedPlace({ favorites }: RootState, id: string): SavedPlace | undefined {
@@ -21,15 +22,11 @@ function comparePlaces(first: SavedPlace, second: SavedPlace): number {
 }
 
 /** Newest first, then by name. */
-export const selectSavedPlaces = createAppSelector(
-  [(state) => state.favorites.favoritesBySiteId, (state) => state.favorites.waypointsById],
+export const selectSavedPlaces = createSelector(
+  [
+    (state: RootState) => state.favorites.favoritesBySiteId,
+    (state: RootState) => state.favorites.waypointsById,
+  ],
   (favorites, waypoints): SavedPlace[] =>
     [...Object.values(favorites), ...Object.values(waypoints)].sort(comparePlaces),
-);
-
-/** Keeps its identity while a note is edited. */
-export const selectSavedPlaceIds = createAppSelector(
-  [selectSavedPlaces],
-  (places) => places.map(getPlaceId),
-  reuseEqualList(Object.is),
 );

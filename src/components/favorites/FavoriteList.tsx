@@ -1,0 +1,51 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getPlaceId, type SavedPlace } from '../../domain/savedPlace';
+import { spacing } from '../../styles/metrics';
+import { Text } from '../common/Text';
+import { FavoriteRow } from './FavoriteRow';
+
+/** Keeping the position would push a restored or new first row out of view. */
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+interface FavoriteListProps {
+  places: readonly SavedPlace[];
+  onPlacePress(id: string): void;
+}
+
+function SwipeHint() {
+  return (
+    <Text variant="secondary" color="textSecondary" style={styles.hint}>
+      Swipe left on a favorite to remove it.
+    </Text>
+  );
+}
+
+export function FavoriteList({ places, onPlacePress }: FavoriteListProps) {
+  const listRef = useRef<FlashListRef<SavedPlace>>(null);
+  useScrollToTop(listRef);
+
+  const renderRow = useCallback(
+    ({ item }: { item: SavedPlace }) => <FavoriteRow place={item} onPress={onPlacePress} />,
+    [onPlacePress],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={places}
+      keyExtractor={getPlaceId}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      ListFooterComponent={SwipeHint}
+    />
+  );
+}
+
+// The bottom padding lets the last row scroll clear of the Undo toast.
+const styles = StyleSheet.create({
+  hint: { paddingTop: spacing.sm, paddingBottom: 64, paddingHorizontal: spacing.lg, textAlign: 'center' },
+});
