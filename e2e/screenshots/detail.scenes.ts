@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+
+import { LANDSCAPES } from '../../src/domain/site';
+import { countKnownFields, findSite } from '../support/sites';
+import { defineScene } from './defineScene';
+
+const richSite = findSite((site) => countKnownFields(site) + (site.state === 'CO' ? 3 : 0));
+
+function scrollToSection(page: Page, name: string): Promise<void> {
+  return page.getByRole('region', { name }).evaluate((section) => {
+    section.style.scrollMarginTop = '120px';
+    section.scrollIntoView();
+  });
+}
+
+const SITES_BY_SCENE = {
+  rich: richSite,
+  'few-facts': findSite((site) => -countKnownFields(site)),
+  'longest-name': findSite((site) => site.name.length),
+  'hike-in': findSite((site) => site.accessMode === 'hike'),
+  ...Object.fromEntries(
+    LANDSCAPES.map((landscape) => [
+      `landscape-${landscape}`,
+      findSite((site) => site.landscape === landscape),
+    ]),
+  ),
+};
+
+for (const [scene, site] of Object.entries(SITES_BY_SCENE)) {
+  defineScene(`detail-${scene}`, { location: 'granted' }, ({ preview }) => preview.openSite(site.name));
+}
+
+const SECTIONS_BY_SCENE = {
+  about: 'About this spot',
+  climate: 'Typical temperatures',
+  supplies: 'Nearest supplies',
+};
+
+for (const [scene, section] of Object.entries(SECTIONS_BY_SCENE)) {
+  defineScene(`detail-${scene}`, { location: 'granted' }, async ({ page, preview }) => {
+    await preview.openSite(richSite.name);
+    await scrollToSection(page, section);
+  });
+}
+
+defineScene('detail-offline', { connectivity: 'offline' }, async ({ page, preview }) => {
+  await preview.openSite(richSite.name);
+  await scrollToSection(page, 'Your note');
+});

@@ -1,0 +1,137 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedStyle,
+  useReducedMotion,
+  useScrollOffset,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Place } from '../../domain/placeLinks';
+import type { Landscape } from '../../domain/site';
+import { useAppDispatch } from '../../hooks/useStore';
+import { openDirections, sendToTripPlanner } from '../../store/handOffs';
+import { radii, spacing } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import { LandscapeArt } from '../art/LandscapeArt';
+import { ActionBar } from '../common/ActionBar';
+import { Button } from '../common/Button';
+import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
+
+/** The height of the art between the top bar and the content. */
+const ART_CLEAR_HEIGHT = 132;
+const PARALLAX_RATIO = 0.4;
+
+export interface DetailLayoutHandle {
+  /** Scrolls `view`, a descendant, to just under the top bar, where the keyboard cannot cover it. */
+  scrollToView(view: View): void;
+}
+
+interface DetailLayoutProps {
+  ref: Ref<DetailLayoutHandle>;
+  id: string;
+  place: Place;
+  landscape: Landscape | null;
+  onBack(): void;
+  children: ReactNode;
+}
+
+/** The header art, the collapsing top bar, the scrolling content and the pinned actions. */
+export function DetailLayout({ ref, id, place, landscape, onBack, children }: DetailLayoutProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const contentRef = useRef<View>(null);
+  const scrollOffset = useScrollOffset(scrollRef);
+  const contentTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + ART_CLEAR_HEIGHT;
+  const artHeight = contentTop + radii.sheet;
+  const parallaxRatio = isMotionReduced ? 0 : PARALLAX_RATIO;
+
+  // A negative offset is an overscroll, which stretches the art so that no gap opens.
+  const artStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: -Math.max(0, scrollOffset.get()) * parallaxRatio },
+      { scale: 1 - Math.min(0, scrollOffset.get()) / artHeight },
+    ],
+  }));
+
+  useImperativeHandle(ref, () => ({
+    scrollToView(view) {
+      if (contentRef.current === null) return;
+      view.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({ y: ART_CLEAR_HEIGHT + y - spacing.sm, animated: !isMotionReduced }),
+      );
+    },
+  }));
+
+  return (
+    <View style={styles.screen}>
+      <Animated.View style={[styles.art, { height: artHeight }, artStyle]}>
+        {landscape && <LandscapeArt landscape={landscape} />}
+      </Animated.View>
+      <DetailTopBar
+        id={id}
+        place={place}
+        scrollOffset={scrollOffset}
+        collapseOffset={ART_CLEAR_HEIGHT}
+        onBack={onBack}
+      />
+      {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms need the padding. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <Animated.ScrollView
+          ref={scrollRef}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scrollContent, { paddingTop: contentTop }]}
+        >
+          <View ref={contentRef} style={styles.content}>
+            {children}
+          </View>
+        </Animated.ScrollView>
+      </KeyboardAvoidingView>
+      <ActionBar>
+        <View style={styles.actions}>
+          <Button
+            label="Send to trip planner"
+            variant="tonal"
+            onPress={() => void dispatch(sendToTripPlanner(place))}
+            style={styles.action}
+          />
+          <Button
+            label="Directions"
+            icon={Navigation}
+            onPress={() => void dispatch(openDirections(place))}
+            style={styles.action}
+          />
+        </View>
+      </ActionBar>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden' },
+  art: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    transformOrigin: 'top',
+    backgroundColor: colors.surfaceVariant,
+  },
+  body: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  actions: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+}));
