@@ -20,7 +20,12 @@ function listSources({ place, feeEvidence }: Campsite): SiteSource[] {
   });
 }
 
-export function assembleSite(campsite: Campsite, enrichers: Enrichers, id: string, dataVersion: string): Site {
+export function assembleSite(
+  campsite: Campsite,
+  enrichers: Enrichers,
+  id: string,
+  dataVersion: string,
+): Site {
   const { place, position, state, country, facts } = campsite;
   const { landType, areaName } = enrichers.locateLand(position, place);
   const nearestTown = enrichers.findNearestTown(position, state);
@@ -49,7 +54,10 @@ export function assembleSite(campsite: Campsite, enrichers: Enrichers, id: strin
     permitRequired: facts.permitRequired,
     nearestTown,
     lteCarriers,
-    landscape: chooseLandscape(core, { areaName, isWaterside: Boolean(facts.waterBodyName ?? facts.waterside) }),
+    landscape: chooseLandscape(core, {
+      areaName,
+      isWaterside: Boolean(facts.waterBodyName ?? facts.waterside),
+    }),
     timeZone: getTimeZone(position.lat, position.lon),
     climate: enrichers.estimateClimate(core),
     ...enrichers.findSupplies(position),

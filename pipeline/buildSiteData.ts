@@ -21,7 +21,8 @@ const sitesJson = serializeSites(sites);
 console.log(`${formatReport(selection, sites)}\n\n${sitesJson.length} bytes`);
 
 const problems = findSiteProblems(sites);
-if (sitesJson.length >= MAX_FILE_BYTES) problems.push(`The output must be smaller than ${MAX_FILE_BYTES} bytes.`);
+if (sitesJson.length >= MAX_FILE_BYTES)
+  problems.push(`The output must be smaller than ${MAX_FILE_BYTES} bytes.`);
 if (problems.length > 0) throw new Error(`The sites are invalid:\n${problems.join('\n')}`);
 
 const lock = createReleaseLock(release.version, sitesJson);

@@ -15,7 +15,11 @@ export interface SiteBuild {
 }
 
 /** Runs every stage from the source files to the finished sites. Writes nothing. */
-export function buildSites(sourceDirectory: string, previousRegistry: IdRegistry, dataVersion: string): SiteBuild {
+export function buildSites(
+  sourceDirectory: string,
+  previousRegistry: IdRegistry,
+  dataVersion: string,
+): SiteBuild {
   const places = joinRecords(readSourceRecords(sourceDirectory));
   const selection = selectCampsites(places, createJurisdictionLocator(sourceDirectory));
 
@@ -25,6 +29,8 @@ export function buildSites(sourceDirectory: string, previousRegistry: IdRegistry
   const { ids, registry } = assignIds(keyLists, previousRegistry);
 
   const enrichers = createEnrichers(sourceDirectory);
-  const sites = selection.campsites.map((campsite, index) => assembleSite(campsite, enrichers, ids[index] ?? '', dataVersion));
+  const sites = selection.campsites.map((campsite, index) =>
+    assembleSite(campsite, enrichers, ids[index] ?? '', dataVersion),
+  );
   return { sites, selection, registry };
 }

@@ -29,7 +29,8 @@ export function createPointIndex<Item>(
 
   return (center, radiusM) => {
     const latRadius = radiusM / METERS_PER_DEGREE;
-    const lonRadius = latRadius / Math.cos(Math.min(89, Math.abs(center.lat) + latRadius) * RADIANS_PER_DEGREE);
+    const lonRadius =
+      latRadius / Math.cos(Math.min(89, Math.abs(center.lat) + latRadius) * RADIANS_PER_DEGREE);
     return tree
       .range(center.lon - lonRadius, center.lat - latRadius, center.lon + lonRadius, center.lat + latRadius)
       .sort((first, second) => first - second)

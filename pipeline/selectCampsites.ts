@@ -56,10 +56,15 @@ function evaluatePlace(place: Place, locateJurisdiction: LocateJurisdiction): Ca
 }
 
 /** Returns the checks of a candidate against its neighbours. */
-function createConflictFinder(candidates: readonly Campsite[], droppedPlaces: readonly DroppedPlace[]): (candidate: Campsite) => ExclusionReason | undefined {
+function createConflictFinder(
+  candidates: readonly Campsite[],
+  droppedPlaces: readonly DroppedPlace[],
+): (candidate: Campsite) => ExclusionReason | undefined {
   const findCandidates = createPointIndex(candidates, ({ position }) => position);
   const findUnavailable = createPointIndex(
-    droppedPlaces.filter(({ reason }) => reason === 'charges a fee' || reason === 'closed').flatMap(({ place }) => place),
+    droppedPlaces
+      .filter(({ reason }) => reason === 'charges a fee' || reason === 'closed')
+      .flatMap(({ place }) => place),
     (record) => (record.dataset === 'blmAmenities' ? null : record.position),
   );
   return ({ position, feeEvidence }) => {

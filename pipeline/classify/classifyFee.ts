@@ -3,8 +3,7 @@ import { getProse, isCurrent, joinText, type FeeClaim, type Place, type SourceRe
 import { classifyFeeProse, classifyFeeText } from './feeText';
 
 export type FeeVerdict =
-  | { status: 'free'; evidence: SourceRecord }
-  | { status: 'charges a fee' | 'no evidence of being free' };
+  { status: 'free'; evidence: SourceRecord } | { status: 'charges a fee' | 'no evidence of being free' };
 
 export function getEvidenceType({ publisher }: SourceRecord): Site['feeEvidence'] {
   return publisher === 'OpenStreetMap' ? 'community' : 'agency';
@@ -17,7 +16,11 @@ function getFeeClaim(record: SourceRecord): FeeClaim | undefined {
   const proseClaim = classifyFeeProse(joinText(getProse(record), record.text.stayLimit, record.text.season));
   if ([record.feeFlag, textClaim, proseClaim].includes('charged')) return 'charged';
   // Free text counts as evidence only from an agency; from OpenStreetMap only the `fee` tag does.
-  return textClaim ?? (record.dataset === 'osm' || record.dataset === 'bc' ? undefined : proseClaim) ?? record.feeFlag;
+  return (
+    textClaim ??
+    (record.dataset === 'osm' || record.dataset === 'bc' ? undefined : proseClaim) ??
+    record.feeFlag
+  );
 }
 
 /** Decides whether a place is free, and returns the record that proves it. Any recent charge overrules every claim. */

@@ -1,6 +1,7 @@
 import { hasSentence, splitSentences } from '../extract/sentences';
 
-const PRICE = /\$ ?(?!0+(?:\.0+)?(?![.\d]*[1-9]))\.?\d|\b[1-9]\d*(?:\.\d\d)? (?:dollars|per night|\/ ?night)/i;
+const PRICE =
+  /\$ ?(?!0+(?:\.0+)?(?![.\d]*[1-9]))\.?\d|\b[1-9]\d*(?:\.\d\d)? (?:dollars|per night|\/ ?night)/i;
 const BARE_FREE = /^(?:no|none|free|\$?0(?:\.00)?)(?:\.|$)/i;
 const FREE_STATEMENT =
   /\bnon?[ -](?:(?:camping|overnight|use|user|recreation|nightly|campground|permits?|passes|day use|or|and),? )*(?:fees?|charge|cost)\b(?: (?:or|and) (?:pass(?:es)?|permits?))?(?: (?:is |are )?(?:being |currently )?(?:charged|collected|assessed))?|\b(?:camping fees?: |fee[ -])?(?<!-|weed )free\b(?: of charge)?|\$0(?:\.00)?|\bnot a fee site|\bfees are not collected|\bnot charging any use fees/gi;
@@ -9,16 +10,22 @@ const NON_CAMPING_FREE_STATEMENT =
   /\bno day(?:[ -]use)? fees?|\b(?:no fees?|none|no charge|free) (?:is |are )?(?:required )?(?:for|to) (?:day[ -]use|driving|rid\w+|use the)(?! (?:or|and) camping)|^day[ -]use(?! and)[^.]*\b(?:no charge|no fees?|free)/gi;
 const UNRELATED_FEE_SENTENCE =
   /\bcommercial\b|for fee and permit information|donation|hunting licenses|fees are involved in traveling|map for fee/i;
-const CHARGE_WORD = /\b(?:fees?|pass(?:es)?|pay(?:ment)?|paid|rates?|pric(?:e|es|ing)|charge[ds]?|refunds?|discounts?|sno-park)\b/i;
-const SEASONAL_CONDITION = /\b(?:after|until|when|during|off[ -]season|winter|(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)(?:[a-z]*\.?) \d)/i;
+const CHARGE_WORD =
+  /\b(?:fees?|pass(?:es)?|pay(?:ment)?|paid|rates?|pric(?:e|es|ing)|charge[ds]?|refunds?|discounts?|sno-park)\b/i;
+const SEASONAL_CONDITION =
+  /\b(?:after|until|when|during|off[ -]season|winter|(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)(?:[a-z]*\.?) \d)/i;
 
 /** Classifies a fee field. Any mention of payment that a statement of being free does not explain counts as a charge. */
 export function classifyFeeText(feeText: string): 'free' | 'charged' | undefined {
   if (PRICE.test(feeText)) return 'charged';
-  const statements = splitSentences(feeText).map((sentence) => sentence.replace(NON_CAMPING_FREE_STATEMENT, ''));
+  const statements = splitSentences(feeText).map((sentence) =>
+    sentence.replace(NON_CAMPING_FREE_STATEMENT, ''),
+  );
   const relevantText = statements.filter((sentence) => !UNRELATED_FEE_SENTENCE.test(sentence)).join('. ');
-  if (CHARGE_WORD.test(relevantText.replace(FREE_STATEMENT, '').replace(/\bpass not required/i, ''))) return 'charged';
-  const isFree = BARE_FREE.test(feeText) || statements.some((sentence) => sentence.search(FREE_STATEMENT) >= 0);
+  if (CHARGE_WORD.test(relevantText.replace(FREE_STATEMENT, '').replace(/\bpass not required/i, '')))
+    return 'charged';
+  const isFree =
+    BARE_FREE.test(feeText) || statements.some((sentence) => sentence.search(FREE_STATEMENT) >= 0);
   if (!isFree) return undefined;
   return SEASONAL_CONDITION.test(relevantText) ? 'charged' : 'free';
 }
@@ -32,6 +39,7 @@ const PROSE_FREE =
 
 /** Classifies descriptive text, in which only an unambiguous sentence about the site's own fee counts. */
 export function classifyFeeProse(prose: string): 'free' | 'charged' | undefined {
-  if ([PRICE, PROSE_CHARGE].some((pattern) => hasSentence(prose, pattern, PROSE_CHARGE_EXCEPTION))) return 'charged';
+  if ([PRICE, PROSE_CHARGE].some((pattern) => hasSentence(prose, pattern, PROSE_CHARGE_EXCEPTION)))
+    return 'charged';
   return hasSentence(prose, PROSE_FREE, SEASONAL_CONDITION) ? 'free' : undefined;
 }

@@ -2,21 +2,32 @@ import { selectMatchingKeys } from '../collections';
 import { hasAffirmation, hasSentence } from '../extract/sentences';
 import { CAMP_NAME } from '../names/cleanName';
 import { hasProperName } from '../names/nameSite';
-import { getProse, isCurrent, joinText, type ExclusionReason, type Place, type SourceRecord } from '../sourceRecord';
+import {
+  getProse,
+  isCurrent,
+  joinText,
+  type ExclusionReason,
+  type Place,
+  type SourceRecord,
+} from '../sourceRecord';
 
 /** These apply to any name. */
 const EXCLUDED_NAMES = {
   closed: /\b(?:closed|decommissioned|abandoned|former|historic camp)\b/i,
   'group only': /\bgroup\b|\borganization(?:al)?\b/i,
-  'private or youth camp': /\b(?:scouts?|youth|YMCA|4-H|bible|church camp|private|members|employee|staff|host ?site|outfitters?|administrative|volunteers?)\b/i,
-  'not a campsite': /\b(?:rest (?:area|stop)|casino|walmart|truck stop|travel (?:center|plaza)|homeless|encampment$|dump station|mobile home|cabela|RV sales|parts &|coffee|retreat$|test site|info site|unloading area)/i,
-  'whole area or route': /\b(?:district|byway|backway|field office|WSA|corridor|system|scenic river|state (?:park|forest))$|^plan your visit|\b(?:wilderness|wilderness (?:study )?area|national (?:forest|monument|grassland))$/i,
+  'private or youth camp':
+    /\b(?:scouts?|youth|YMCA|4-H|bible|church camp|private|members|employee|staff|host ?site|outfitters?|administrative|volunteers?)\b/i,
+  'not a campsite':
+    /\b(?:rest (?:area|stop)|casino|walmart|truck stop|travel (?:center|plaza)|homeless|encampment$|dump station|mobile home|cabela|RV sales|parts &|coffee|retreat$|test site|info site|unloading area)/i,
+  'whole area or route':
+    /\b(?:district|byway|backway|field office|WSA|corridor|system|scenic river|state (?:park|forest))$|^plan your visit|\b(?:wilderness|wilderness (?:study )?area|national (?:forest|monument|grassland))$/i,
 } satisfies Partial<Record<ExclusionReason, RegExp>>;
 
 /** These apply to a name that does not also mention camping: "Cabin Creek" and "Elk Picnic Area and Campground" stay. */
 const EXCLUDED_NON_CAMP_NAMES = {
   'day use only': /\bday[ -]use\b|\bpicnic (?:area|ground|site)|\b(?:interpretive|observation) site/i,
-  'cabin or lookout': /\b(?:cabins?|lookout(?: tower)?|guard station|hut|yurt|lodge|chalet)(?: rental| recreation site)?$/i,
+  'cabin or lookout':
+    /\b(?:cabins?|lookout(?: tower)?|guard station|hut|yurt|lodge|chalet)(?: rental| recreation site)?$/i,
 } satisfies Partial<Record<ExclusionReason, RegExp>>;
 
 const CLOSURE =
@@ -25,8 +36,10 @@ const PARTIAL_OR_SEASONAL_CLOSURE =
   /\b(?:winter|snow|season(?:al|ally)?|each year|annually|every year|if|when|may be|motor\w*|vehicles|ATVs?|OHVs?|shooting|hunting|fishing|dump station|toilets?|restrooms?|office|caves?|loop|boat (?:ramp|launch)|water system|(?:from|between) \w+ \d|(?:nov|dec|oct)\w*)\b/i;
 const CAMPING_BAN =
   /\bday[ -]use (?:area |site )?only|\bonly (?:for )?day[ -]use|\b(?:is|as) a (?:\w+ )?day[ -]use (?:site|area|facility)|\bno (?:overnight )?camping(?: (?:is )?(?:allowed|permitted|available))?(?: (?:here|at this \w+))?\W*$|(?<!car |RV |horse )\b(?:overnight )?camping is (?:not (?:allowed|permitted)|prohibited)(?: (?:here|at this \w+))?\W*$|\bno overnight (?:use|stays?)\W*$/i;
-const PARTIAL_CAMPING_BAN = /\b(?:there is (?:also )?a day|one|two|\d+) (?:\w+ )?(?:sites?|units?|tables?)\b|\bthere is (?:also )?a day|\b(?:also|beach|shelter|pavilion|boat launch|campground and|miles?)\b/i;
-const GROUP_ONLY = /\bgroups? (?:use |camping )?only|\bmembers only|\bthis (?:is a )?group (?:camp|site)|^group camp ?site$/i;
+const PARTIAL_CAMPING_BAN =
+  /\b(?:there is (?:also )?a day|one|two|\d+) (?:\w+ )?(?:sites?|units?|tables?)\b|\bthere is (?:also )?a day|\b(?:also|beach|shelter|pavilion|boat launch|campground and|miles?)\b/i;
+const GROUP_ONLY =
+  /\bgroups? (?:use |camping )?only|\bmembers only|\bthis (?:is a )?group (?:camp|site)|^group camp ?site$/i;
 const CAMPSITE_DESCRIPTION =
   /\b(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|several) (?:[\w-]+ ){0,2}camp(?:ing )? ?(?:sites?|units)\b|\b(?:this|the) (?:[\w-]+ ){0,2}campground (?:is|has|offers)|\bcampsites (?:are|with|have)\b/i;
 const AREA_NAME =
@@ -58,7 +71,12 @@ function describesCampsite(record: SourceRecord): boolean {
 /** Summer camps are named "Camp X". So are some backcountry sites, which carry an access tag or an agency record. */
 function isYouthCampName(place: Place): boolean {
   return place.every(
-    (record) => record.dataset === 'osm' && hasProperName(record) && /^Camp /.test(record.name ?? '') && !record.accessSignals?.includes('backcountry') && !record.landType?.match(/BLM|USFS/),
+    (record) =>
+      record.dataset === 'osm' &&
+      hasProperName(record) &&
+      /^Camp /.test(record.name ?? '') &&
+      !record.accessSignals?.includes('backcountry') &&
+      !record.landType?.match(/BLM|USFS/),
   );
 }
 

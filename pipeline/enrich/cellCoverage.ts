@@ -6,14 +6,21 @@ import { RADIANS_PER_DEGREE, type Coordinate } from '../../src/domain/geo';
 import { LTE_CARRIERS, type LteCarrier } from '../../src/domain/site';
 
 /** A window of the zoom-8 Web Mercator pixel grid: four bits a cell, row-major, even column in the high nibble. */
-export const LTE_GRID = { worldSize: 65_536, firstColumn: 9984, firstRow: 22_336, columnCount: 10_624, rowCount: 5888 };
+export const LTE_GRID = {
+  worldSize: 65_536,
+  firstColumn: 9984,
+  firstRow: 22_336,
+  columnCount: 10_624,
+  rowCount: 5888,
+};
 const CARRIER_BITS: Record<LteCarrier, number> = { 'AT&T': 1, 'T-Mobile': 2, Verizon: 4 };
 
 /** Returns the carriers that report LTE at `position`, or null outside the reporting area. */
 export function sampleLteGrid(grid: Uint8Array, { lat, lon }: Coordinate): LteCarrier[] | null {
   const { worldSize, firstColumn, firstRow, columnCount, rowCount } = LTE_GRID;
   const column = Math.floor(((lon + 180) / 360) * worldSize) - firstColumn;
-  const row = Math.floor(((1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2) * worldSize) - firstRow;
+  const row =
+    Math.floor(((1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2) * worldSize) - firstRow;
   if (column < 0 || column >= columnCount || row < 0 || row >= rowCount) return null;
 
   const byte = grid[(row * columnCount + column) >> 1] ?? 0;

@@ -15,27 +15,40 @@ const SAMPLE_RADIUS_M = 100;
 const RECORD_RADIUS_M = 500;
 
 const usgsSampleSchema = z.object({ latitude: z.number(), longitude: z.number(), elevation_m: z.number() });
-const pointSampleSchema = z.object({ lat: z.coerce.number(), lon: z.coerce.number(), elevation_ft: z.string() });
+const pointSampleSchema = z.object({
+  lat: z.coerce.number(),
+  lon: z.coerce.number(),
+  elevation_ft: z.string(),
+});
 
 function readSamples(sourceDirectory: string): (Coordinate & { elevationFt: number })[] {
-  const pointSamples = z.array(pointSampleSchema).parse(parse(readFileSync(join(sourceDirectory, 'open/point-samples.csv')), { columns: true }));
+  const pointSamples = z
+    .array(pointSampleSchema)
+    .parse(parse(readFileSync(join(sourceDirectory, 'open/point-samples.csv')), { columns: true }));
   return [
     ...readJsonLines(join(sourceDirectory, 'federal/usgs_elevations.jsonl'), usgsSampleSchema).map((row) => ({
       lat: row.latitude,
       lon: row.longitude,
       elevationFt: row.elevation_m * FEET_PER_METER,
     })),
-    ...pointSamples.filter((row) => row.elevation_ft !== '').map(({ lat, lon, elevation_ft }) => ({ lat, lon, elevationFt: Number(elevation_ft) })),
+    ...pointSamples
+      .filter((row) => row.elevation_ft !== '')
+      .map(({ lat, lon, elevation_ft }) => ({ lat, lon, elevationFt: Number(elevation_ft) })),
   ];
 }
 
 /** The lookup prefers a USGS sample to an elevation that a record states, and never interpolates. */
-export function createElevationLookup(sourceDirectory: string): (position: Coordinate, place: Place) => number | null {
+export function createElevationLookup(
+  sourceDirectory: string,
+): (position: Coordinate, place: Place) => number | null {
   const findSamples = createPointIndex(readSamples(sourceDirectory), (sample) => sample);
-  const getSampledElevation = (point: Coordinate | null) => (point ? findSamples(point, SAMPLE_RADIUS_M)[0]?.item.elevationFt : undefined);
+  const getSampledElevation = (point: Coordinate | null) =>
+    point ? findSamples(point, SAMPLE_RADIUS_M)[0]?.item.elevationFt : undefined;
 
   return (position, place) => {
-    const nearbyRecords = place.filter((record) => record.position && getDistanceM(position, record.position) <= RECORD_RADIUS_M);
+    const nearbyRecords = place.filter(
+      (record) => record.position && getDistanceM(position, record.position) <= RECORD_RADIUS_M,
+    );
     const elevationFt = [
       getSampledElevation(position),
       ...nearbyRecords.map((record) => getSampledElevation(record.position)),

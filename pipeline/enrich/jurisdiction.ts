@@ -14,6 +14,10 @@ export interface Jurisdiction {
 
 const CANADIAN_PROVINCES = new Set('AB BC MB NB NL NS NT NU ON PE QC SK YT'.split(' '));
 
+export function getCountry(state: string): string {
+  return CANADIAN_PROVINCES.has(state) ? 'CA' : 'US';
+}
+
 const ringsSchema = z.array(z.array(z.array(z.number())));
 const stateSchema = z.object({
   STUSAB: z.string(),
@@ -24,7 +28,9 @@ const stateSchema = z.object({
 });
 
 /** The locator returns null for a position that is in no US state and whose records name no Canadian province. */
-export function createJurisdictionLocator(sourceDirectory: string): (position: Coordinate, place: Place) => Jurisdiction | null {
+export function createJurisdictionLocator(
+  sourceDirectory: string,
+): (position: Coordinate, place: Place) => Jurisdiction | null {
   const states = readJsonLines(join(sourceDirectory, 'federal/census_state_boundaries.jsonl'), stateSchema);
   const findState = createPolygonIndex(states.map(({ STUSAB, geometry }) => ({ geometry, value: STUSAB })));
 

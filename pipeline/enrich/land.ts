@@ -25,7 +25,9 @@ function readLandLayer(sourceDirectory: string, fileName: string): (point: Coord
     Object.values(topology.objects)
       .flatMap((collection) => feature(topology, collection).features)
       .flatMap(({ geometry, properties }) =>
-        geometry?.type === 'Polygon' || geometry?.type === 'MultiPolygon' ? [{ geometry, value: properties.forest_name ?? '' }] : [],
+        geometry?.type === 'Polygon' || geometry?.type === 'MultiPolygon'
+          ? [{ geometry, value: properties.forest_name ?? '' }]
+          : [],
       ),
   );
 }
@@ -34,7 +36,9 @@ function readLandLayer(sourceDirectory: string, fileName: string): (point: Coord
 export function chooseAreaName(candidates: readonly (string | undefined)[]): string | null {
   return (
     candidates
-      .map((name) => name?.replace(/\bNCA$/, 'National Conservation Area').replace(/\bSRMA$/, 'Recreation Area'))
+      .map((name) =>
+        name?.replace(/\bNCA$/, 'National Conservation Area').replace(/\bSRMA$/, 'Recreation Area'),
+      )
       .find((name) => name !== undefined && AREA_NAME.test(name)) ?? null
   );
 }
@@ -53,6 +57,9 @@ export function createLandLocator(sourceDirectory: string): (position: Coordinat
     const boundaryLandType = findBlmLand(position) !== undefined ? 'BLM' : westernForest ? 'USFS' : 'other';
     const landType = place.find((record) => record.landType)?.landType ?? boundaryLandType;
     const forestNames = landType === 'USFS' ? [westernForest, findDistrictForest(position)] : [];
-    return { landType, areaName: chooseAreaName([...place.map((record) => record.areaName), ...forestNames]) };
+    return {
+      landType,
+      areaName: chooseAreaName([...place.map((record) => record.areaName), ...forestNames]),
+    };
   };
 }

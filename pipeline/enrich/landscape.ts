@@ -19,9 +19,12 @@ export function chooseLandscape(
   if (elevationFt !== null && elevationFt >= getAlpineElevationFt(lat)) return 'alpine';
   if (setting.isWaterside || accessMode === 'boat' || WATERSIDE_NAME.test(name)) return 'waterside';
   if (setting.areaName?.includes('Grassland')) return 'prairie';
-  if (landType === 'USFS') return ['AZ', 'NM', 'NV'].includes(state) && (elevationFt ?? Infinity) < 5500 ? 'desert' : 'forest';
+  if (landType === 'USFS')
+    return ['AZ', 'NM', 'NV'].includes(state) && (elevationFt ?? Infinity) < 5500 ? 'desert' : 'forest';
   const isWestOfSierraAndCascades = lon < -121;
   if (isWestOfSierraAndCascades) return 'forest';
   if (DESERT_STATES.has(state) && lon < -100) return 'desert';
-  return PLAINS_STATES.has(state) || (landType === 'BLM' && SAGEBRUSH_STATES.has(state)) ? 'prairie' : 'forest';
+  return PLAINS_STATES.has(state) || (landType === 'BLM' && SAGEBRUSH_STATES.has(state))
+    ? 'prairie'
+    : 'forest';
 }

@@ -2,14 +2,20 @@ import { getCompassPoint, type Coordinate } from '../../src/domain/geo';
 import type { NearestTown } from '../../src/domain/site';
 import type { Town } from '../../src/domain/town';
 import { createPointIndex, METERS_PER_MILE } from '../pointIndex';
+import { getCountry } from './jurisdiction';
 
 const SEARCH_RADIUS_MI = 150;
 
-export function createNearestTownFinder(towns: readonly Town[]): (position: Coordinate, state: string) => NearestTown | null {
+/** The finder ignores towns across the international border. */
+export function createNearestTownFinder(
+  towns: readonly Town[],
+): (position: Coordinate, state: string) => NearestTown | null {
   const findTowns = createPointIndex(towns, (town) => town);
 
   return (position, state) => {
-    const nearest = findTowns(position, SEARCH_RADIUS_MI * METERS_PER_MILE)[0];
+    const nearest = findTowns(position, SEARCH_RADIUS_MI * METERS_PER_MILE).find(
+      ({ item }) => getCountry(item.state) === getCountry(state),
+    );
     if (!nearest) return null;
     const { item: town, distanceM } = nearest;
     return {

@@ -1,6 +1,6 @@
 import type { AccessMode } from '../../src/domain/site';
-import { getUnanimousValue, groupBy } from '../collections';
-import { cleanName, removePitchNumber } from '../names/cleanName';
+import { getUnanimousValue } from '../collections';
+import { removePitchNumber } from '../names/cleanName';
 import {
   getProse,
   isCurrent,
@@ -24,8 +24,20 @@ import {
   parseWaterField,
 } from './amenities';
 import { extractFeatures, type Features } from './features';
-import { detectPermitRequirement, parseCampsiteCount, parseSeason, parseStayLimit, parseStayLimitField } from './rules';
-import { BIG_RIG_LENGTH_FT, hasTrailerWarning, isPlausibleLength, parseVehicleLength, welcomesBigRigs } from './vehicles';
+import {
+  detectPermitRequirement,
+  parseCampsiteCount,
+  parseSeason,
+  parseStayLimit,
+  parseStayLimitField,
+} from './rules';
+import {
+  BIG_RIG_LENGTH_FT,
+  hasTrailerWarning,
+  isPlausibleLength,
+  parseVehicleLength,
+  welcomesBigRigs,
+} from './vehicles';
 
 export type ToiletType = 'vault' | 'pit' | 'composting' | 'flush' | 'portable';
 
@@ -66,19 +78,28 @@ function getTrustRank({ dataset }: SourceRecord): number {
 }
 
 /** Returns the value of the most trusted records that state one, or null when those records disagree. */
-function resolveFact<Value>(place: Place, getValue: (record: SourceRecord) => Value | undefined): Value | null {
+function resolveFact<Value>(
+  place: Place,
+  getValue: (record: SourceRecord) => Value | undefined,
+): Value | null {
   const statements = place
     .map((record) => ({ rank: getTrustRank(record), value: getValue(record) }))
     .filter(({ value }) => value !== undefined);
   const bestRank = Math.min(...statements.map(({ rank }) => rank));
-  return getUnanimousValue(statements.filter(({ rank }) => rank === bestRank).map(({ value }) => value)) ?? null;
+  return (
+    getUnanimousValue(statements.filter(({ rank }) => rank === bestRank).map(({ value }) => value)) ?? null
+  );
 }
 
-/** Returns the number of pitches that one dataset maps as separate points. */
+/** Returns the number of pitches when one dataset maps each as a separate point. */
 function countPitches(place: Place): number | null {
-  const isPitch = ({ dataset, name = '', feeFlag }: SourceRecord) =>
-    dataset === 'blmPoints' ? feeFlag === 'free' && !/campground$/i.test(name) : dataset === 'osm' && removePitchNumber(cleanName(name)) !== cleanName(name);
-  const counts = [...groupBy(place.filter(isPitch), ({ dataset }) => dataset).values()].map(
+  const blmPitches = place.filter(
+    ({ dataset, name = '', feeFlag }) =>
+      dataset === 'blmPoints' && feeFlag === 'free' && !/campground$/i.test(name),
+  );
+  const osmRecords = place.filter(({ dataset }) => dataset === 'osm');
+  const isNumbered = ({ name = '' }: SourceRecord) => removePitchNumber(name) !== name;
+  const counts = [blmPitches, osmRecords.every(isNumbered) ? osmRecords : []].map(
     (pitches) => new Set(pitches.map(({ key }) => key)).size,
   );
   return counts.find((count) => count > 1) ?? null;
@@ -86,18 +107,25 @@ function countPitches(place: Place): number | null {
 
 function resolveVehicleLength(place: Place): number | null {
   const getLength = (record: SourceRecord) =>
-    [record.facts?.maxVehicleLengthFt, parseVehicleLength(joinText(getProse(record), record.text.directions))].filter(
-      (length): length is number => length !== undefined && isPlausibleLength(length),
-    );
+    [
+      record.facts?.maxVehicleLengthFt,
+      parseVehicleLength(joinText(getProse(record), record.text.directions)),
+    ].filter((length): length is number => length !== undefined && isPlausibleLength(length));
   const currentLengths = place.filter(isCurrent).flatMap(getLength);
   const lengths = currentLengths.length > 0 ? currentLengths : place.flatMap(getLength);
   return lengths.length > 0 ? Math.min(...lengths) : null;
 }
 
-function resolveBigRig(place: Place, facts: Pick<PlaceFacts, 'accessMode' | 'maxVehicleLengthFt' | 'hasTrailerWarning'>): boolean | null {
+function resolveBigRig(
+  place: Place,
+  facts: Pick<PlaceFacts, 'accessMode' | 'maxVehicleLengthFt' | 'hasTrailerWarning'>,
+): boolean | null {
   const { accessMode, maxVehicleLengthFt } = facts;
   if (accessMode === 'hike' || accessMode === 'boat' || facts.hasTrailerWarning) return false;
-  const statedFit = resolveFact(place, (record) => record.facts?.bigRig ?? (welcomesBigRigs(getProse(record)) || undefined));
+  const statedFit = resolveFact(
+    place,
+    (record) => record.facts?.bigRig ?? (welcomesBigRigs(getProse(record)) || undefined),
+  );
   const isFit = maxVehicleLengthFt === null ? statedFit : maxVehicleLengthFt >= BIG_RIG_LENGTH_FT;
   return isFit && (accessMode !== 'drive' || statedFit === false) ? null : isFit;
 }
@@ -110,18 +138,22 @@ function resolveKind(place: Place): SiteKind | null {
 }
 
 export function extractFacts(place: Place): PlaceFacts {
-  const collectText = (field: keyof RecordText, records = place) => joinText(...records.map(({ text }) => text[field]));
+  const collectText = (field: keyof RecordText, records = place) =>
+    joinText(...records.map(({ text }) => text[field]));
   // The 2016 text is consulted only for a field that no current record fills.
-  const getText = (field: keyof RecordText) => collectText(field, place.filter(isCurrent)) || collectText(field);
+  const getText = (field: keyof RecordText) =>
+    collectText(field, place.filter(isCurrent)) || collectText(field);
   const [description, rules, directions] = [getText('description'), getText('rules'), getText('directions')];
 
   const accessSignals = collectAccessSignals(place);
   const vehicleFacts = {
     accessMode: resolveAccessMode(accessSignals),
     maxVehicleLengthFt: resolveVehicleLength(place),
-    hasTrailerWarning: hasTrailerWarning(joinText(collectText('description'), collectText('rules'), collectText('directions'))),
+    hasTrailerWarning: hasTrailerWarning(
+      joinText(collectText('description'), collectText('rules'), collectText('directions')),
+    ),
   };
-  const toiletText = getText('toilets') || description;
+  const toiletText = joinText(getText('toilets'), description);
 
   return {
     ...extractFeatures(description, rules, directions),
@@ -129,20 +161,45 @@ export function extractFacts(place: Place): PlaceFacts {
     accessSignals,
     kind: resolveKind(place),
     bigRig: resolveBigRig(place, vehicleFacts),
-    water: resolveFact(place, (record) => record.facts?.water ?? parseWaterField(record.text.water ?? '') ?? detectWater(getProse(record))),
-    toilets: resolveFact(place, (record) => record.facts?.toilets ?? parseToiletField(record.text.toilets ?? '') ?? detectToilets(getProse(record))),
+    water: resolveFact(
+      place,
+      (record) =>
+        record.facts?.water ?? parseWaterField(record.text.water ?? '') ?? detectWater(getProse(record)),
+    ),
+    toilets: resolveFact(
+      place,
+      (record) =>
+        record.facts?.toilets ??
+        parseToiletField(record.text.toilets ?? '') ??
+        detectToilets(getProse(record)),
+    ),
     tent: resolveFact(place, (record) => record.facts?.tent ?? detectTents(getProse(record))),
     pets: resolveFact(place, (record) => record.facts?.pets ?? detectPets(getProse(record))),
     fire: resolveFact(place, (record) => record.facts?.fire ?? detectFire(getProse(record))),
-    stayLimitDays: resolveFact(place, (record) => parseStayLimitField(record.text.stayLimit ?? '') ?? parseStayLimit(joinText(getProse(record), record.text.fee))),
+    stayLimitDays: resolveFact(
+      place,
+      (record) =>
+        parseStayLimitField(record.text.stayLimit ?? '') ??
+        parseStayLimit(joinText(getProse(record), record.text.fee)),
+    ),
     campsiteCount:
-      resolveFact(place, (record) => record.facts?.campsiteCount ?? parseCampsiteCount(record.text.description ?? '')) ?? countPitches(place),
+      resolveFact(
+        place,
+        (record) => record.facts?.campsiteCount ?? parseCampsiteCount(record.text.description ?? ''),
+      ) ?? countPitches(place),
     season: resolveFact(place, (record) => parseSeason(record.text.season ?? '')),
-    permitRequired: resolveFact(place, (record) => record.facts?.permitRequired ?? detectPermitRequirement(getProse(record))),
-    toiletType: getUnanimousValue(TOILET_TYPES.filter((type) => new RegExp(`^${type}\\b|\\b${type} toilet`, 'im').test(toiletText))) ?? null,
+    permitRequired: resolveFact(
+      place,
+      (record) => record.facts?.permitRequired ?? detectPermitRequirement(getProse(record)),
+    ),
+    toiletType:
+      getUnanimousValue(
+        TOILET_TYPES.filter((type) => new RegExp(`^${type}\\b|\\b${type} toilet`, 'im').test(toiletText)),
+      ) ?? null,
     hasHandPump: /hand[ -]?pump/i.test(getText('water')),
     hasFireRings: hasFireRings(joinText(description, rules)),
-    hasTables: resolveFact(place, (record) => record.facts?.tables ?? detectTables(getProse(record))) === true,
+    hasTables:
+      resolveFact(place, (record) => record.facts?.tables ?? detectTables(getProse(record))) === true,
     isNationalParkUnit: place.some((record) => record.isNationalParkUnit),
   };
 }

@@ -1,16 +1,19 @@
 import { selectMatchingKeys } from '../collections';
+import { joinText } from '../sourceRecord';
 import { detectFeature, hasAffirmation, hasSentence, splitSentences } from './sentences';
 
 const WATER_BODY_NAME = String.raw`(?:(?:North|South|East|West|Middle) Fork (?:of )?(?:the )?)?(?:(?:[A-Z][a-z']+ ){1,3}(?:Creek|River|Lake|Reservoir|Pond|Inlet)|Lake [A-Z][a-z]+)`;
 const NAMED_WATERSIDE = new RegExp(
   String.raw`\b(?:[Oo]n|[Aa]long(?:side)?|[Bb]eside|[Nn]ext to|[Aa]djacent to|(?:banks?|shores?|shoreline|edge|end|side) of) (?:the )?(?!The |This )(${WATER_BODY_NAME})\b(?! (?:[A-Z]|(?:road|trail|drainage|valley|area|canyon|forest)\b)|')`,
 );
-const OTHER_PLACE = /\b(?:miles?|km|kilomet\w+|nearby|trails?|from|drive|views?|fishing (?:on|along)|minutes?)\b/i;
+const OTHER_PLACE =
+  /\b(?:miles?|km|kilomet\w+|nearby|trails?|from|drive|views?|fishing (?:on|along)|minutes?)\b/i;
 
 const WATERSIDES = {
-  lake: /\blake(?:side|front|shore)\b|\b(?:on|beside|shores? of|next to) (?:a|the|this) (?:[\w-]+,? ){0,3}(?:lake|reservoir)\b/i,
+  lake: /\blake ?(?:side|front|shore)\b|\b(?:on|beside|(?:shores?|end|side) of|next to) (?:a|the|this) (?:[\w-]+,? ){0,3}(?:lake|reservoir)\b/i,
   river: /\briver(?:side|front|bank)\b|\b(?:on|along|beside|banks? of|next to) (?:a|the) river\b/i,
-  creek: /\b(?:creek|stream)-?side\b|\b(?:on|along|beside|banks? of|next to) (?:a|the) (?:[\w-]+ ){0,2}(?:creek|stream)\b/i,
+  creek:
+    /\b(?:creek|stream)[ -]?side\b|\b(?:on|along|beside|banks? of|next to) (?:a|the) (?:[\w-]+ ){0,2}(?:creek|stream)\b/i,
 };
 
 const TERRAINS = {
@@ -33,7 +36,7 @@ const TREES = {
   oak: /(?<!poison )\boaks?\b/,
   pinyon: /\bpi(?:ny|\u00f1|n)ons?\b/,
   juniper: /\bjunipers?\b/,
-  hardwoods: /\bhardwoods?\b/,
+  hardwood: /\bhardwoods?\b/,
 };
 
 const ACTIVITIES = {
@@ -51,10 +54,17 @@ const ACTIVITIES = {
 };
 
 const FACILITIES = {
-  'food lockers': /\b(?:bear[ -](?:proof |resistant )?(?:food )?(?:box(?:es)?|lockers?|caches?)|food (?:storage )?(?:lockers?|box(?:es)?))\b/i,
+  'food lockers':
+    /\b(?:bear[ -](?:proof |resistant )?(?:food )?(?:box(?:es)?|lockers?|caches?)|food (?:storage )?(?:lockers?|box(?:es)?))\b/i,
   'horse corrals': /\bcorrals\b/,
   'hitching rails': /\bhitch(?:ing)? (?:rails?|posts?|racks?)\b/i,
   'a boat launch': /\bboat (?:launch|ramp)\b/i,
+};
+
+const ROAD_CONDITIONS = {
+  rough:
+    /\b(?:rough|rocky|rutted),? (?:[\w-]+,? ){0,3}(?:road|access)\b|\b(?:road|access)\b.{0,30}\b(?:is|are|be) (?:\w+,? ){0,3}rough\b/i,
+  narrow: /\bnarrow,? (?:[\w-]+,? ){0,3}road\b|\broad (?:\w+ ){0,3}is (?:\w+,? ){0,3}narrow\b/i,
 };
 
 const NOTICES = {
@@ -62,9 +72,9 @@ const NOTICES = {
   reservationRequired: /(?<!no )\breservations? (?:is |are )?required/i,
   packOut:
     /\bpack[ -](?:it[ -])?(?:in\b.{0,12}pack|out\b)|\bno (?:garbage|trash) (?:service|collection|pick|facilit|can|recept)|\b(?:garbage|trash) (?:services?|collection) (?:is |are )?not/i,
-  bears: /\bbear (?:country|habitat|aware)|\b(?:grizzly|bears) (?:\w+ ){0,2}(?:frequent|area|present)|\bfood storage (?:order|requirement|regulation)/i,
-  roughRoad: /\b(?:rough|rocky|rutted),? (?:[\w-]+,? ){0,3}(?:road|access)\b|\b(?:road|access)\b.{0,30}\b(?:is|are|be) (?:\w+,? ){0,3}rough\b/i,
-  loggingTraffic: /\b(?:logging|industrial) (?:trucks?|traffic)|\bactive (?:logging|haul\w*) road/i,
+  bears:
+    /\bbear (?:country|habitat|aware)|\b(?:grizzly|bears) (?:\w+ ){0,2}(?:frequent|area|present)|\bfood storage (?:order|requirement|regulation)/i,
+  loggingTraffic: /\b(?:logging|industrial) (?:trucks?|traffic)|\bactive (?:logging|log haul\w*) road/i,
 };
 
 export type Waterside = keyof typeof WATERSIDES;
@@ -78,8 +88,10 @@ export interface Features {
   terrain: Terrain | undefined;
   trees: string[];
   isShaded: boolean;
+  isWooded: boolean;
   activities: string[];
   facilities: string[];
+  roadConditions: string[];
   notices: Notice[];
 }
 
@@ -89,16 +101,25 @@ export function extractFeatures(description: string, rules: string, directions: 
     .slice(0, 4)
     .join('\n');
   const isInSetting = (pattern: RegExp) => hasAffirmation(settingText, pattern);
+  const isAnywhere = (pattern: RegExp) => hasSentence(joinText(description, rules, directions), pattern);
   return {
     waterBodyName: NAMED_WATERSIDE.exec(settingText)?.[1],
     waterside: selectMatchingKeys(WATERSIDES, isInSetting)[0],
     terrain: selectMatchingKeys(TERRAINS, isInSetting)[0],
-    trees: /\b(?:logged|burned|beetle|harvested|removed)\b/i.test(description) ? [] : selectMatchingKeys(TREES, isInSetting),
-    isShaded: hasSentence(settingText, /\b(?:shaded|shady)\b/, /\b(?:no|not|little|ramadas?|shelters?|tables?)\b/i),
+    trees: /\b(?:logged|burned|beetle|harvested|removed)\b/i.test(description)
+      ? []
+      : selectMatchingKeys(TREES, isInSetting),
+    isShaded: hasSentence(
+      settingText,
+      /\b(?:shaded|shady)\b/,
+      /\b(?:no|not|little|ramadas?|shelters?|tables?)\b/i,
+    ),
+    isWooded: isInSetting(/\b(?:treed|forested|wooded|timbered),? (?:[\w-]+,? ){0,3}(?:camp\w*|sites?)\b/i),
     activities: selectMatchingKeys(ACTIVITIES, (pattern) =>
       hasSentence(description, pattern, /\b(?:no|not|prohibited|closed|poor)\b/i),
     ),
     facilities: selectMatchingKeys(FACILITIES, (pattern) => detectFeature(description, pattern) === true),
-    notices: selectMatchingKeys(NOTICES, (pattern) => hasSentence(`${description}\n${rules}\n${directions}`, pattern)),
+    roadConditions: selectMatchingKeys(ROAD_CONDITIONS, isAnywhere),
+    notices: selectMatchingKeys(NOTICES, isAnywhere),
   };
 }

@@ -1,6 +1,7 @@
 import { getUnanimousValue } from '../collections';
 
-const SENTENCE_BOUNDARY = /(?<!\b(?:Mt|Rd|Hwy|No|St|ft|approx|[Mm]ax|[A-Z]))[.!?;](?:\s+|$)|\n+|\s[*\u2022]\s/;
+const SENTENCE_BOUNDARY =
+  /(?<!\b(?:Mt|Rd|Hwy|No|St|ft|approx|[Mm]ax|[A-Z]))[.!?;](?:\s+|$)|\n+|\s[*\u2022]\s/;
 const NEGATION = /\b(?:no|not|non|none|without|nor|never|lacks?)\b|n't\b/i;
 /** The feature directly follows "no", or ends a list that "no" introduces. */
 const NEGATING_PREFIX =
@@ -9,7 +10,7 @@ const NEGATING_SUFFIX =
   /^(?: \w+)?:? (?:(?:is|are|has been|have been|was|were) )?(?:currently |now )?(?:not (?:currently )?(?:available|provided|allowed|permitted|on.site)|no longer|unavailable|removed|prohibited|none\b|no$)/i;
 /** The sentence concerns another place, a condition, or what visitors should bring. */
 const OFF_SITE_OR_CONDITIONAL =
-  /\b(?:nearby|nearest|closest|miles?|km|kilomet\w+|away|bring|carry|if|when|during|off.season|winter|will|outside|except|closed|town of|visitor center|ranger station)\b/i;
+  /\b(?:nearby|nearest|closest|miles?|km|kilomet\w+|away|(?:up|down) the road|bring|carry|if|when|during|off.season|winter|will|outside|except|closed|town of|visitor center|ranger station)\b/i;
 
 export function splitSentences(text: string): string[] {
   return text.split(SENTENCE_BOUNDARY).filter((sentence) => sentence.trim() !== '');
@@ -34,7 +35,9 @@ function detectInSentence(sentence: string, pattern: RegExp): boolean | undefine
   const suffix = sentence.slice(match.index + match[0].length);
   const isQualified = OFF_SITE_OR_CONDITIONAL.test(sentence);
   if (NEGATING_PREFIX.test(prefix) || NEGATING_SUFFIX.test(suffix)) {
-    return /\b(?:if|when|during|after|off.season|winter|outside|except)\b/i.test(sentence) ? undefined : false;
+    return /\b(?:if|when|during|after|off.season|winter|outside|except)\b/i.test(sentence)
+      ? undefined
+      : false;
   }
   return isQualified || NEGATION.test(prefix) || /^[^,]{0,25}\b(?:not|no)\b/i.test(suffix) ? undefined : true;
 }

@@ -11,19 +11,23 @@ const LENGTH_PATTERNS = [
   String.raw`\b${VEHICLE} (?:length|size)(?: limit)?(?: is| of|:)? (\d{2})\b`,
 ].map((source) => new RegExp(source, 'gi'));
 
+const OTHER_DIMENSION = /\b(?:boats?|height|tall|width)\b/i;
+
 const RIG = String.raw`(?:(?<!boat |horse |stock )trailers?|RV'?s?|motor ?homes?|towing|(?:large|larger|long|oversized?) (?:vehicles|rigs|units)|big rigs?|fifth.wheels?|recreational vehicles)`;
 const WARNING = new RegExp(
   [
     String.raw`\b(?:not (?:be )?(?:\w+ )?(?:recommend\w*|suit\w+|advis\w+|designed|accessible|appropriate|accommodate)|unsuitable|too (?:small|narrow|tight|steep|rough)|difficult|no room|limited (?:room|space|turn\w*))\b.{0,70}\b${RIG}\b`,
     String.raw`\b${RIG}\b.{0,60}\b(?:not (?:be )?(?:\w+ )?(?:recommend\w*|advis\w+|allowed|permitted|suit\w+)|discouraged|prohibited|difficult|should (?:not|avoid))`,
     String.raw`\bno (?:large |long |camp |travel )?${RIG}\b(?! (?:dump|hook|sani|waste|water|facilit|park|turn))`,
-    String.raw`\b(?:only|best|suit\w+|room) (?:\w+ ){0,5}small(?:er)? (?:camp(?:er|ing)? )?${RIG}\b|\btents? (?:camping |sites )?only$`,
+    String.raw`\b(?:only|best|suit\w+|room) (?:\w+ ){0,5}small(?:er)? (?:camp(?:er|ing)? )?${RIG}\b`,
+    String.raw`\b(?:room|space) for ${RIG} is limited|(?<!walk in, )\btents? (?:camping |sites )?only$`,
   ].join('|'),
   'i',
 );
 const BIG_RIG_WELCOME =
   /\b(?:accommodat\w+|suitable for|room for|enough for|accessible (?:to|for|by)|fits?) (?:\w+,? ){0,3}(?:large|larger|big|any size|all sizes? of) (?:camp |travel )?(?:RV'?s?|rigs?|motor ?homes?|trailers)|\bbig[ -]rig friendly|\bRV'?s? of (?:any|all) (?:size|length)/i;
-const VEHICLE_CAMPING = /\b(?:RV'?s?|motor ?homes?|(?<!boat )trailers?|truck campers?|car camping|drive-(?:in|up)|pull[ -]?(?:through|thru)s?|vehicle (?:pads?|units?|sites?|access)|2WD|2 ?wheel drive|two.wheel drive)\b/i;
+const VEHICLE_CAMPING =
+  /\b(?:RV'?s?|motor ?homes?|(?<!boat )trailers?|truck campers?|car camping|drive-(?:in|up)|pull[ -]?(?:through|thru)s?|vehicle (?:pads?|units?|sites?|access)|2WD|2 ?wheel drive|two.wheel drive)\b/i;
 
 export function isPlausibleLength(lengthFt: number): boolean {
   return lengthFt >= PLAUSIBLE_LENGTH_FT.min && lengthFt <= PLAUSIBLE_LENGTH_FT.max;
@@ -32,7 +36,7 @@ export function isPlausibleLength(lengthFt: number): boolean {
 /** Returns the shortest vehicle length limit that `text` states, in feet. */
 export function parseVehicleLength(text: string): number | undefined {
   const lengths = splitSentences(text)
-    .filter((sentence) => !/\bboats?\b/i.test(sentence))
+    .filter((sentence) => !OTHER_DIMENSION.test(sentence))
     .flatMap((sentence) => LENGTH_PATTERNS.flatMap((pattern) => [...sentence.matchAll(pattern)]))
     .map((match) => Number(match[1]))
     .filter(isPlausibleLength);

@@ -22,7 +22,8 @@ function isPrecise({ lat, lon }: Coordinate): boolean {
 
 /** Returns the position with the least total distance to the others, so the pin stands on a real pitch. */
 function findMedoid(positions: Coordinate[]): Coordinate | undefined {
-  const getSpread = (center: Coordinate) => positions.reduce((sum, position) => sum + getDistanceM(center, position), 0);
+  const getSpread = (center: Coordinate) =>
+    positions.reduce((sum, position) => sum + getDistanceM(center, position), 0);
   return [...positions].sort((first, second) => getSpread(first) - getSpread(second))[0];
 }
 
@@ -36,7 +37,9 @@ export function choosePosition(place: Place): Coordinate | null {
 
   const otherPositions = others.flat();
   const confirmed = preferred.filter(
-    (position) => others.length === 0 || otherPositions.some((other) => getDistanceM(position, other) <= MAX_DISAGREEMENT_M),
+    (position) =>
+      others.length === 0 ||
+      otherPositions.some((other) => getDistanceM(position, other) <= MAX_DISAGREEMENT_M),
   );
   const position = findMedoid(confirmed);
   return position ? { lat: Number(position.lat.toFixed(5)), lon: Number(position.lon.toFixed(5)) } : null;

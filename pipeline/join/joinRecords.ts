@@ -14,10 +14,16 @@ const REFERENCE_RADIUS_M: Record<NameRelation, number> = {
   distinct: 100,
   unrelated: 300,
 };
-const NAMELESS_REFERENCE_RADIUS_M = 2000;
+const DIRECT_REFERENCE_RADIUS_M = 2000;
 
 /** How close differently worded names from different datasets must be to denote one place. */
-const VARIANT_NAME_RADIUS_M: Record<NameRelation, number> = { same: SAME_NAME_RADIUS_M, similar: 800, related: 300, unrelated: 100, distinct: 60 };
+const VARIANT_NAME_RADIUS_M: Record<NameRelation, number> = {
+  same: SAME_NAME_RADIUS_M,
+  similar: 800,
+  related: 300,
+  unrelated: 100,
+  distinct: 60,
+};
 const NAMELESS_RADIUS_M = { withFeeClaim: 300, withoutFeeClaim: 100 };
 
 interface Node {
@@ -44,18 +50,20 @@ function mergeGroups(first: Node, second: Node): void {
 /** One dataset that lists both groups under their own names regards them as two places. */
 function areListedSeparately(first: Node, second: Node): boolean {
   const datasets = new Set(first.group.filter(isNamed).map(({ record }) => record.dataset));
-  return second.group.some((node) => isNamed(node) && node.record.dataset !== 'osm' && datasets.has(node.record.dataset));
+  return second.group.some(
+    (node) => isNamed(node) && node.record.dataset !== 'osm' && datasets.has(node.record.dataset),
+  );
 }
 
 function isReferencePlausible(source: Node, target: Node): boolean {
   if (!source.record.position || !target.record.position) {
     return !isNamed(source) || compareNames(source.tokens, target.tokens) === 'same';
   }
-  const radiusM =
-    isNamed(source) && isNamed(target)
-      ? REFERENCE_RADIUS_M[compareNames(source.tokens, target.tokens)]
-      : NAMELESS_REFERENCE_RADIUS_M;
-  return getDistanceM(source.record.position, target.record.position) <= radiusM;
+  const distanceM = getDistanceM(source.record.position, target.record.position);
+  if (!isNamed(source) || !isNamed(target)) return distanceM <= DIRECT_REFERENCE_RADIUS_M;
+  // An inventory control number identifies one site, whatever the two records call it.
+  if (target.record.dataset === 'usfsInventory' && distanceM <= DIRECT_REFERENCE_RADIUS_M) return true;
+  return distanceM <= REFERENCE_RADIUS_M[compareNames(source.tokens, target.tokens)];
 }
 
 function joinByKey(nodes: Node[]): void {
@@ -72,7 +80,12 @@ function joinByName(namedNodes: Node[], findNeighbors: FindNeighbors): void {
     .flatMap((node) =>
       findNeighbors(node, SAME_NAME_RADIUS_M)
         .filter(({ item }) => isNamed(item) && item.group !== node.group)
-        .map(({ item, distanceM }) => ({ node, item, distanceM, relation: compareNames(node.tokens, item.tokens) })),
+        .map(({ item, distanceM }) => ({
+          node,
+          item,
+          distanceM,
+          relation: compareNames(node.tokens, item.tokens),
+        })),
     )
     .sort((first, second) => first.distanceM - second.distanceM);
 
@@ -119,11 +132,17 @@ export function joinRecords(records: readonly SourceRecord[]): Place[] {
     return node;
   });
   const searchIndex = createPointIndex(nodes, ({ record }) => record.position);
-  const findNeighbors: FindNeighbors = ({ record }, radiusM) => (record.position ? searchIndex(record.position, radiusM) : []);
+  const findNeighbors: FindNeighbors = ({ record }, radiusM) =>
+    record.position ? searchIndex(record.position, radiusM) : [];
 
   joinByKey(nodes);
   joinByName(nodes.filter(isNamed), findNeighbors);
-  joinNameless(nodes.filter((node) => !isNamed(node)), findNeighbors);
+  joinNameless(
+    nodes.filter((node) => !isNamed(node)),
+    findNeighbors,
+  );
 
-  return [...new Set(nodes.map(({ group }) => group))].map((group) => group.map(({ record }) => record).sort(compareRecords));
+  return [...new Set(nodes.map(({ group }) => group))].map((group) =>
+    group.map(({ record }) => record).sort(compareRecords),
+  );
 }

@@ -3,11 +3,30 @@ export const CAMP_NAME = /\bcamp(?:ground|site|ing)?s?\b|\bdispersed\b/i;
 const ACRONYM = /^(?:ATV|BLM|CCC|OHV|ORV|RV|KCL|PCT|WMA|USFS|II|III|IV)$/i;
 /** In a mixed-case name, a short upper-case word is an initialism unless it is one of these. */
 const SHOUTED_WORD = /^(?:.{5,}|BIG|LAKE|CAMP|AREA|SITE|FREE|EAST|WEST)$/;
-const MINOR_WORDS = new Set(['a', 'and', 'at', 'by', 'de', 'del', 'du', 'in', 'la', 'near', 'of', 'on', 'the', 'to', 'with']);
+const MINOR_WORDS = new Set([
+  'a',
+  'and',
+  'at',
+  'by',
+  'de',
+  'del',
+  'du',
+  'in',
+  'la',
+  'near',
+  'of',
+  'on',
+  'the',
+  'to',
+  'tos',
+  'with',
+]);
 
 /** Abbreviations, recurring misspellings and inverted word order. */
 const REWRITES: [RegExp, string][] = [
   [/^(Campground|Horse Camp): (.+)/, '$2 $1'],
+  [/^(.+) Campground, (Upper and Lower)$/, '$2 $1 Campground'],
+  [/ - (?=Recreation Site$)/i, ' '],
   [/^Primitive campsites at (.+)/i, '$1'],
   [/^(.+) - (Upper|Lower)$/, '$2 $1'],
   [/\bcampging\b/gi, 'Camping'],
@@ -45,12 +64,15 @@ const REWRITES: [RegExp, string][] = [
 
 /** Parentheses hold river miles, districts, codes and remarks; only a direction or position qualifies the name. */
 const PARENTHETICAL = /\s*\((?!(?:upper|middle|lower|north|south|east|west)\b[a-z ]{0,10}\))[^)]*\)?/gi;
-const DISTRICT_SUFFIX = /\s*[-,:]\s*[^-,]*\b(?:ranger district|district|RD|national forest|NF|field office)$/i;
+const DISTRICT_SUFFIX =
+  /\s*[-,:]\s*[^-,]*\b(?:ranger district|district|RD|national forest|NF|field office)$/i;
 const ANNOTATION =
-  /\[[^\]]*\]|^name=|\bCUA\b|\bpoint of interest$|\s?-\s?(?:COE|DNR|USFS|WGF|ND GFD|free|\w)$|\bLUA_GFP$|\/MM\d+|\bUSFS\b(?= free)|(?<!^)\bfree\b(?= camp|$)/gi;
+  /(?<=[a-z]) - \d$|\[[^\]]*\]|^name=|\bCUA\b|\bpoint of interest$|\s?-\s?(?:COE|DNR|USFS|WGF|ND GFD|free|\w)$|\bLUA_GFP$|\/MM\d+|\bUSFS\b(?= free)|(?<!^)\bfree\b(?= camp|$)/gi;
 /** "Elk Flat Campground and Picnic Area" is the campground. */
-const SECONDARY_USE = /(?<=camp\w*|camping area),? ?(?:and|&|\/) ?(?:picnic|day.use|trailhead|boat|river access|wildlife|backcountry|recreation).*/i;
-const INVENTORY_CODE = /\b[A-Z]{1,3}\d+[A-Z]?-User Created|^[A-Z]\d+(?:\.\d+)? ?[LRI]$|\b(?:river )?mile(?:post)? \d+(?:\.\d+)?\b|\b\d{3,}-\d+\b|^\d+\.\d+ miles?\b|^km \d+/gi;
+const SECONDARY_USE =
+  /(?<=camp\w*|camping area),? ?(?:and|&|\/) ?(?:picnic|day.use|trailhead|boat|river access|wildlife|backcountry|recreation).*/i;
+const INVENTORY_CODE =
+  /\b[A-Z]{1,3}\d+[A-Z]?-User Created|^[A-Z]\d+(?:\.\d+)? ?[LRI]$|\b(?:river )?mile(?:post)? \d+(?:\.\d+)?\b|\b\d{3,}-\d+\b|^\d+\.\d+ miles?\b|^km \d+/gi;
 /** A trailing pitch number or letter, also before a final "Campsite": `Elk Flat 3`, `Elk Flat #3 Campsite`, `Elk Flat 3 B`. */
 const PITCH_NUMBER =
   /(?<!\b(?:road|rd|route|highway|hwy|FR|FS|FSR|trail|lock|dam))(?:\s*[-,]?\s*(?:\bsite\s*)?(?:#\s*|\bno\.? ?|\b)(?:[A-Z]{0,2}-?\d{1,3}[A-Za-z]?|(?<=\s)[A-H])(?:\s*(?:[-&,/]|and)\s*#?\d+)*)+(?=(?:\s+(?:campsites?|camp|site))?$)/i;
@@ -64,7 +86,8 @@ function capitalizeWord(word: string, offset: number, isUpperCaseName: boolean):
   if (ACRONYM.test(word)) return word.toUpperCase();
   const lowerCaseWord = word.toLowerCase();
   const isUpperCase = word === word.toUpperCase();
-  if (offset > 0 && MINOR_WORDS.has(lowerCaseWord) && (isUpperCaseName || !isUpperCase) && word !== 'La') return lowerCaseWord;
+  if (offset > 0 && MINOR_WORDS.has(lowerCaseWord) && (isUpperCaseName || !isUpperCase) && word !== 'La')
+    return lowerCaseWord;
   const isShouted = isUpperCase ? isUpperCaseName || SHOUTED_WORD.test(word) : /\p{Lu}{2}|'S$/u.test(word);
   const recased = word.charAt(0).toUpperCase() + (isShouted ? lowerCaseWord : word).slice(1);
   return recased.replace(/^Mc([a-z])/, (_, letter: string) => `Mc${letter.toUpperCase()}`);
@@ -72,7 +95,12 @@ function capitalizeWord(word: string, offset: number, isUpperCaseName: boolean):
 
 /** Returns `rawName` without codes and district suffixes, with abbreviations expanded, in title case. */
 export function cleanName(rawName: string): string {
-  const stripped = rawName.replace(PARENTHETICAL, '').replace(DISTRICT_SUFFIX, '').replace(INVENTORY_CODE, '').replace(ANNOTATION, '').replace(SECONDARY_USE, '');
+  const stripped = rawName
+    .replace(PARENTHETICAL, '')
+    .replace(DISTRICT_SUFFIX, '')
+    .replace(INVENTORY_CODE, '')
+    .replace(ANNOTATION, '')
+    .replace(SECONDARY_USE, '');
   const isUpperCaseName = stripped === stripped.toUpperCase();
   return REWRITES.reduce((name, [pattern, expansion]) => name.replace(pattern, expansion), stripped)
     .replace(/\s+/g, ' ')
@@ -94,5 +122,7 @@ export function getNameTokens(rawName: string | undefined): string[] {
     .replace(GENERIC_WORD, '')
     .replace(/\s+/g, ' ')
     .trim();
-  return DESCRIPTIVE_NAME.test(identifyingText) ? [] : identifyingText.split(' ').map((token) => token.replace(/(?<=..)s$/, ''));
+  return DESCRIPTIVE_NAME.test(identifyingText)
+    ? []
+    : identifyingText.split(' ').map((token) => token.replace(/(?<=..)s$/, ''));
 }

@@ -28,14 +28,23 @@ export function getPlaceName(place: Place): string | null {
   const mixedCaseRecords = namedRecords.filter(({ name = '' }) => name !== name.toUpperCase());
   // "Elk Flat Campground" from a second agency record reads better than "Elk Flat Trail" from the first.
   const record =
-    mixedCaseRecords.find(({ dataset, name = '' }) => dataset === 'bc' || (!UNPREFERRED_NAME_DATASETS.includes(dataset) && CAMP_NAME.test(name))) ??
+    mixedCaseRecords.find(
+      ({ dataset, name = '' }) =>
+        dataset === 'bc' || (!UNPREFERRED_NAME_DATASETS.includes(dataset) && CAMP_NAME.test(name)),
+    ) ??
     mixedCaseRecords[0] ??
     namedRecords[0];
-  if (!record) return null;
+  if (!record) {
+    // A Forest Service page title is a real name even when it looks generic, such as "Camp 32".
+    const pageTitle = place.find(({ dataset }) => dataset === 'usfsOpportunities')?.name;
+    return pageTitle === undefined ? null : cleanName(pageTitle);
+  }
 
   const name = cleanName(record.name ?? '');
-  if (record.dataset === 'bc') return /\b(?:campground|camp$|(?:camp)?site|recreation)/i.test(name) ? name : `${name} Recreation Site`;
-  const hasSeveralPitches = new Set(place.filter(({ dataset }) => dataset === record.dataset).map(({ key }) => key)).size > 1;
+  if (record.dataset === 'bc')
+    return /\b(?:campground|camp$|(?:camp)?site|recreation)/i.test(name) ? name : `${name} Recreation Site`;
+  const hasSeveralPitches =
+    new Set(place.filter(({ dataset }) => dataset === record.dataset).map(({ key }) => key)).size > 1;
   if (hasSeveralPitches) return removePitchNumber(name).replace(/\b(Campsite|Site)$/, '$1s');
   return record.dataset === 'blmPoints' ? removePitchNumber(name) : name;
 }

@@ -14,7 +14,10 @@ function formatId(idNumber: number): string {
  * Returns an id for each list of source keys in `keyLists`, and the updated registry. Merged sites keep the oldest id.
  * When a site splits, the part with most of its keys keeps the id.
  */
-export function assignIds(keyLists: readonly (readonly string[])[], registry: IdRegistry): { ids: string[]; registry: IdRegistry } {
+export function assignIds(
+  keyLists: readonly (readonly string[])[],
+  registry: IdRegistry,
+): { ids: string[]; registry: IdRegistry } {
   const claims = keyLists
     .flatMap((keys, siteIndex) =>
       [...groupBy(keys, (key) => registry.idsByKey[key])].flatMap(([id, matchingKeys]) =>

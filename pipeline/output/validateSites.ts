@@ -10,7 +10,12 @@ const DUPLICATE_RADIUS_M = 250;
 const NORTH_AMERICA = { south: 18, north: 72, west: -180, east: -52 };
 
 function isInNorthAmerica({ lat, lon }: Site): boolean {
-  return lat >= NORTH_AMERICA.south && lat <= NORTH_AMERICA.north && lon >= NORTH_AMERICA.west && lon <= NORTH_AMERICA.east;
+  return (
+    lat >= NORTH_AMERICA.south &&
+    lat <= NORTH_AMERICA.north &&
+    lon >= NORTH_AMERICA.west &&
+    lon <= NORTH_AMERICA.east
+  );
 }
 
 /** Returns one message for each violation of the output contract. */

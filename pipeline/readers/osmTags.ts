@@ -1,12 +1,6 @@
 import type { LandType } from '../../src/domain/site';
 import { selectKeys } from '../collections';
-import {
- 
-  type AccessSignal,
-  type ExclusionReason,
-  type FeeClaim,
-  type StatedFacts,
-} from '../sourceRecord';
+import { type AccessSignal, type ExclusionReason, type FeeClaim, type StatedFacts } from '../sourceRecord';
 import { toPositiveInteger } from './fields';
 
 export type OsmTags = Partial<Record<string, string>>;
@@ -29,7 +23,9 @@ function parseFlag(value: string | undefined, yesValues = ['yes'], noValues = ['
 
 function getVehicleFlag(tags: OsmTags): boolean | undefined {
   const flags = [parseFlag(tags.caravans), parseFlag(tags.motorhome)];
-  return flags.includes(true) || tags.tourism === 'caravan_site' || (flags.includes(false) ? false : undefined);
+  return (
+    flags.includes(true) || tags.tourism === 'caravan_site' || (flags.includes(false) ? false : undefined)
+  );
 }
 
 function isInNationalPark({ operator, website }: OsmTags): boolean {
@@ -68,9 +64,11 @@ export function getOsmAccessSignals(tags: OsmTags): AccessSignal[] {
   return selectKeys<AccessSignal>({
     boatOnly: tags.canoe === 'yes' || tags.access === 'canoe' || PADDLING_OPERATOR.test(operator),
     hikeOnly: HIKING_OPERATOR.test(operator),
-    backcountry: (tags.backcountry === 'yes' && !ROADSIDE_NAME.test(tags.name ?? '')) || tags.motor_vehicle === 'no',
+    backcountry:
+      (tags.backcountry === 'yes' && !ROADSIDE_NAME.test(tags.name ?? '')) || tags.motor_vehicle === 'no',
     highClearance: ['yes', 'recommended'].includes(tags['4wd_only'] ?? ''),
-    vehicleFacts: getVehicleFlag(tags) === true || tags.motor_vehicle === 'yes' || tags.large_vehicles === 'yes',
+    vehicleFacts:
+      getVehicleFlag(tags) === true || tags.motor_vehicle === 'yes' || tags.large_vehicles === 'yes',
   });
 }
 
@@ -78,7 +76,8 @@ export function getOsmFacts(tags: OsmTags): StatedFacts {
   return {
     water: parseFlag(tags.drinking_water, ['yes', 'seasonal'], ['no', 'untreated']),
     toilets: parseFlag(tags.toilets, ['yes', 'vault', 'pit', 'outhouse']),
-    bigRig: getVehicleFlag(tags) === false ? false : parseFlag(tags.large_vehicles, ['yes'], ['no', 'discouraged']),
+    bigRig:
+      getVehicleFlag(tags) === false ? false : parseFlag(tags.large_vehicles, ['yes'], ['no', 'discouraged']),
     tent: parseFlag(tags.tents, ['yes', 'only']),
     pets: parseFlag(tags.dog, ['yes', 'leashed', 'unleashed']),
     fire: parseFlag(tags.openfire ?? tags.firepit ?? tags.fireplace),

@@ -38,7 +38,10 @@ const COMMON_FIELDS = {
 } as const;
 
 export function readBlmFacilities(sourceDirectory: string): SourceRecord[] {
-  const facilities = readJsonLines(join(sourceDirectory, 'federal/blm_ridb_camping_facilities.jsonl'), facilitySchema);
+  const facilities = readJsonLines(
+    join(sourceDirectory, 'federal/blm_ridb_camping_facilities.jsonl'),
+    facilitySchema,
+  );
   const areas = readJsonLines(join(sourceDirectory, 'federal/blm_ridb_camping_areas.jsonl'), areaSchema);
   return [
     ...facilities.map((row) => ({
@@ -48,7 +51,11 @@ export function readBlmFacilities(sourceDirectory: string): SourceRecord[] {
       name: row.FacilityName,
       position: { lat: row.FacilityLatitude, lon: row.FacilityLongitude },
       state: row.State,
-      text: { description: row.FacilityDescription, fee: row.FacilityUseFeeDescription, stayLimit: row.StayLimit },
+      text: {
+        description: row.FacilityDescription,
+        fee: row.FacilityUseFeeDescription,
+        stayLimit: row.StayLimit,
+      },
     })),
     ...areas.map((row) => ({
       ...COMMON_FIELDS,

@@ -33,6 +33,11 @@ export function readBlmPages(sourceDirectory: string): SourceRecord[] {
     state: STATE_CODES.get(row.state ?? ''),
     landType: 'BLM',
     isCampsite: false,
-    text: { description: row.description, directions: row.directions, fee: row.fees, stayLimit: row.stayLimit },
+    text: {
+      description: row.description,
+      directions: row.directions,
+      fee: row.fees,
+      stayLimit: row.stayLimit,
+    },
   }));
 }

@@ -48,7 +48,9 @@ export function readBlmPoints(sourceDirectory: string): SourceRecord[] {
         areaName: row.UNIT_NAME,
         isCampsite: true,
         kind: isPrimitive ? 'primitive' : 'campground',
-        feeFlag: FEE_AREA.test(`${row.UNIT_NAME} ${row.WEB_LINK}`) ? 'charged' : FEE_FLAGS[subtypeSegments.at(-1) ?? ''],
+        feeFlag: FEE_AREA.test(`${row.UNIT_NAME} ${row.WEB_LINK}`)
+          ? 'charged'
+          : FEE_FLAGS[subtypeSegments.at(-1) ?? ''],
         accessSignals: selectKeys<AccessSignal>({
           boatOnly: RIVER_CAMP_NAME.test(row.FET_NAME),
           developedCampground: !isPrimitive,

@@ -14,18 +14,20 @@ const rowSchema = z.discriminatedUnion('agency', [
 
 /** Fee text quoted from individual agency pages. These records have no position and join by key alone. */
 export function readFeeChecks(sourceDirectory: string): SourceRecord[] {
-  return readJsonLines(join(sourceDirectory, 'federal/agency_page_fee_checks.jsonl'), rowSchema).map((row) => {
-    const checkedKey = row.agency === 'USFS' ? `usfs:${row.recareaid}` : `ridb:${row.FacilityID}`;
-    return {
-      key: `check:${checkedKey}`,
-      references: [checkedKey],
-      dataset: 'feeChecks',
-      publisher: row.agency === 'USFS' ? 'Forest Service' : 'Bureau of Land Management',
-      capturedOn: row.retrieved_date,
-      url: row.url,
-      position: null,
-      isCampsite: false,
-      text: { fee: row.fee_text },
-    };
-  });
+  return readJsonLines(join(sourceDirectory, 'federal/agency_page_fee_checks.jsonl'), rowSchema).map(
+    (row) => {
+      const checkedKey = row.agency === 'USFS' ? `usfs:${row.recareaid}` : `ridb:${row.FacilityID}`;
+      return {
+        key: `check:${checkedKey}`,
+        references: [checkedKey],
+        dataset: 'feeChecks',
+        publisher: row.agency === 'USFS' ? 'Forest Service' : 'Bureau of Land Management',
+        capturedOn: row.retrieved_date,
+        url: row.url,
+        position: null,
+        isCampsite: false,
+        text: { fee: row.fee_text },
+      };
+    },
+  );
 }

@@ -47,7 +47,11 @@ function getFeeFlag(row: Row, entranceFeeParks: ReadonlySet<string>): FeeClaim |
 export function readNpsCampgrounds(sourceDirectory: string): SourceRecord[] {
   const rows = readJsonLines(join(sourceDirectory, 'federal/nps_campgrounds.jsonl'), rowSchema);
   // An entrance fee stated for one campground applies to the whole park.
-  const entranceFeeParks = new Set(rows.filter((row) => ENTRANCE_FEE.test(joinText(getFeeNotes(row), row.reservationInfo))).map((row) => row.parkCode));
+  const entranceFeeParks = new Set(
+    rows
+      .filter((row) => ENTRANCE_FEE.test(joinText(getFeeNotes(row), row.reservationInfo)))
+      .map((row) => row.parkCode),
+  );
 
   return rows.map((row) => {
     const { accessRoads, rvAllowed, rvMaxLength, rvInfo, fireStovePolicy } = row.accessibility;
@@ -77,7 +81,13 @@ export function readNpsCampgrounds(sourceDirectory: string): SourceRecord[] {
       },
       text: {
         description: row.description,
-        rules: joinText(row.regulationsOverview, row.reservationInfo, rvInfo, fireStovePolicy, getFeeNotes(row)),
+        rules: joinText(
+          row.regulationsOverview,
+          row.reservationInfo,
+          rvInfo,
+          fireStovePolicy,
+          getFeeNotes(row),
+        ),
         directions: row.directionsOverview,
         water: row.amenities?.potableWater.join(', '),
         toilets: row.amenities?.toilets.join(', '),

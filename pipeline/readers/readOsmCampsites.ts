@@ -20,31 +20,38 @@ const rowSchema = z.object({
 });
 
 export function readOsmCampsites(sourceDirectory: string): SourceRecord[] {
-  return readJsonLines(join(sourceDirectory, 'open/osm-campsites.jsonl'), rowSchema).map(({ tags, ...row }) => ({
-    key: `osm:${row.type[0]}${row.id}`,
-    references: parseUrlKeys(tags.website),
-    dataset: 'osm',
-    publisher: 'OpenStreetMap',
-    capturedOn: row.partial_tags ? '2026-11-16' : '2026-12-31',
-    url: `https://www.openstreetmap.org/${row.type}/${row.id}`,
-    name: tags.name,
-    position: { lat: row.lat, lon: row.lon },
-    state: row.state,
-    // `near_forest_road` is set only on land that the Forest Service owns.
-    landType: getOsmLandType(tags) ?? (row.near_forest_road ? 'USFS' : undefined),
-    areaName: tags.operator,
-    // A `caravan_site` can be a shop's parking lot, and an untagged point can mark a whole area.
-    isCampsite: tags.tourism === 'camp_site' && tags.fee === 'no',
-    kind: tags.informal === 'yes' || tags.impromptu === 'yes' ? 'dispersed' : tags.camp_site === 'basic' ? 'primitive' : undefined,
-    feeFlag: getOsmFeeFlag(tags),
-    exclusion: getOsmExclusion(tags),
-    accessSignals: [...getOsmAccessSignals(tags), ...(row.near_forest_road ? (['nearRoad'] as const) : [])],
-    facts: { ...getOsmFacts(tags), elevationFt: row.elevation_ft },
-    text: {
-      description: joinText(tags.description, tags.note),
-      rules: tags.reservation === 'required' ? 'Reservations are required.' : undefined,
-      season: tags.opening_hours,
-      stayLimit: tags.maxstay,
-    },
-  }));
+  return readJsonLines(join(sourceDirectory, 'open/osm-campsites.jsonl'), rowSchema).map(
+    ({ tags, ...row }) => ({
+      key: `osm:${row.type[0]}${row.id}`,
+      references: parseUrlKeys(tags.website),
+      dataset: 'osm',
+      publisher: 'OpenStreetMap',
+      capturedOn: row.partial_tags ? '2026-11-16' : '2026-12-31',
+      url: `https://www.openstreetmap.org/${row.type}/${row.id}`,
+      name: tags.name,
+      position: { lat: row.lat, lon: row.lon },
+      state: row.state,
+      // `near_forest_road` is set only on land that the Forest Service owns.
+      landType: getOsmLandType(tags) ?? (row.near_forest_road ? 'USFS' : undefined),
+      areaName: tags.operator,
+      // A `caravan_site` can be a shop's parking lot, and an untagged point can mark a whole area.
+      isCampsite: tags.tourism === 'camp_site' && tags.fee === 'no',
+      kind:
+        tags.informal === 'yes' || tags.impromptu === 'yes'
+          ? 'dispersed'
+          : tags.camp_site === 'basic'
+            ? 'primitive'
+            : undefined,
+      feeFlag: getOsmFeeFlag(tags),
+      exclusion: getOsmExclusion(tags),
+      accessSignals: [...getOsmAccessSignals(tags), ...(row.near_forest_road ? (['nearRoad'] as const) : [])],
+      facts: { ...getOsmFacts(tags), elevationFt: row.elevation_ft },
+      text: {
+        description: joinText(tags.description, tags.note),
+        rules: tags.reservation === 'required' ? 'Reservations are required.' : undefined,
+        season: tags.opening_hours,
+        stayLimit: tags.maxstay,
+      },
+    }),
+  );
 }

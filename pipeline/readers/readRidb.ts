@@ -34,7 +34,9 @@ const summarySchema = z.object({
 const LAND_TYPES: Record<string, LandType> = { FS: 'USFS', BLM: 'BLM' };
 
 function getFacilityUrl(facilityId: string): string | undefined {
-  return /^\d+$/.test(facilityId) ? `https://www.recreation.gov/camping/campgrounds/${facilityId}` : undefined;
+  return /^\d+$/.test(facilityId)
+    ? `https://www.recreation.gov/camping/campgrounds/${facilityId}`
+    : undefined;
 }
 
 export function readRidbFacilities(sourceDirectory: string): SourceRecord[] {
@@ -53,25 +55,27 @@ export function readRidbFacilities(sourceDirectory: string): SourceRecord[] {
 
 /** In this file `false` means not reported. A facility that takes reservations charges at least a booking fee. */
 export function readRidbSummaries(sourceDirectory: string): SourceRecord[] {
-  return readJsonLines(join(sourceDirectory, 'federal/ridb_campground_summaries.jsonl'), summarySchema).map((row) => ({
-    key: `ridb:${row.facility_id}`,
-    dataset: 'ridbSummaries',
-    publisher: 'Recreation.gov',
-    capturedOn: '2027-01-01',
-    url: getFacilityUrl(row.facility_id),
-    name: row.name,
-    position: { lat: row.lat, lon: row.lon },
-    landType: row.agency === undefined ? undefined : (LAND_TYPES[row.agency] ?? 'other'),
-    areaName: row.rec_area,
-    isNationalParkUnit: row.agency === 'NPS',
-    isCampsite: false,
-    feeFlag: row.reservable ? 'charged' : row.confirmed_free ? 'corroboratesFree' : undefined,
-    facts: {
-      pets: row.pets || undefined,
-      fire: row.campfires || undefined,
-      campsiteCount: toPositiveInteger(row.total_sites),
-      maxVehicleLengthFt: toPositiveInteger(row.max_rv_length_ft),
-    },
-    text: {},
-  }));
+  return readJsonLines(join(sourceDirectory, 'federal/ridb_campground_summaries.jsonl'), summarySchema).map(
+    (row) => ({
+      key: `ridb:${row.facility_id}`,
+      dataset: 'ridbSummaries',
+      publisher: 'Recreation.gov',
+      capturedOn: '2027-01-01',
+      url: getFacilityUrl(row.facility_id),
+      name: row.name,
+      position: { lat: row.lat, lon: row.lon },
+      landType: row.agency === undefined ? undefined : (LAND_TYPES[row.agency] ?? 'other'),
+      areaName: row.rec_area,
+      isNationalParkUnit: row.agency === 'NPS',
+      isCampsite: false,
+      feeFlag: row.reservable ? 'charged' : row.confirmed_free ? 'corroboratesFree' : undefined,
+      facts: {
+        pets: row.pets || undefined,
+        fire: row.campfires || undefined,
+        campsiteCount: toPositiveInteger(row.total_sites),
+        maxVehicleLengthFt: toPositiveInteger(row.max_rv_length_ft),
+      },
+      text: {},
+    }),
+  );
 }

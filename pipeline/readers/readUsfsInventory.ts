@@ -59,7 +59,12 @@ export function readUsfsInventory(sourceDirectory: string): SourceRecord[] {
         kind: KINDS[siteType],
         feeFlag: row.fee_charged === 'Y' ? 'charged' : 'unconfirmedFree',
         // The only file with a status was captured in summer, when CLOSED is not the off season.
-        exclusion: row.seasonal_operational_status === 'CLOSED' ? 'closed' : siteType === 'GROUP CAMPGROUND' ? 'group only' : undefined,
+        exclusion:
+          row.seasonal_operational_status === 'CLOSED'
+            ? 'closed'
+            : siteType === 'GROUP CAMPGROUND'
+              ? 'group only'
+              : undefined,
         accessSignals: siteType === 'CAMPGROUND' ? ['developedCampground'] : [],
         text: {
           rules: joinText(row.restrictions, row.operational_hours),

@@ -24,6 +24,9 @@ export function readBuildState() {
   return {
     release: readJson(FILE_PATHS.release, z.object({ version: versionSchema, builtAt: z.iso.date() })),
     lock: readJson(FILE_PATHS.lock, z.object({ version: versionSchema, sha256: z.string() })),
-    registry: readJson(FILE_PATHS.registry, z.object({ nextNumber: z.int(), idsByKey: z.record(z.string(), z.string()) })),
+    registry: readJson(
+      FILE_PATHS.registry,
+      z.object({ nextNumber: z.int(), idsByKey: z.record(z.string(), z.string()) }),
+    ),
   };
 }
