@@ -53,10 +53,11 @@ export function PhoneMap(props: MapViewProps) {
   const attempt = useLoadAttempt(hasLoadTimedOut);
   const [readyAttempt, setReadyAttempt] = useState<number | null>(null);
   const isReady = readyAttempt === attempt;
-  const { mapRef, camera, viewport, mapPadding, handleLayout, handleRegionChangeComplete } = useMapCamera({
-    ...props,
-    isReady,
-  });
+  const { mapRef, camera, viewport, mapPadding, restoreCamera, handleLayout, handleRegionChangeComplete } =
+    useMapCamera({
+      ...props,
+      isReady,
+    });
   const nativeMapType = getNativeMapType(props, isReady);
 
   return (
@@ -85,7 +86,11 @@ export function PhoneMap(props: MapViewProps) {
         showsIndoors={false}
         showsMyLocationButton={false}
         onLayout={handleLayout}
-        onMapReady={() => setReadyAttempt(attempt)}
+        onMapReady={() => {
+          // Android is ready again, at its saved camera, each time that its screen is shown again.
+          if (isReady) restoreCamera();
+          else setReadyAttempt(attempt);
+        }}
         onMapLoaded={() => {
           // After a timeout this event describes the empty "none" map.
           if (!hasLoadTimedOut) props.onLoad();

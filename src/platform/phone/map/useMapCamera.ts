@@ -65,11 +65,12 @@ export function useMapCamera({
     },
   }));
 
-  const restoreCamera = useEffectEvent(() => {
+  const restoreCamera = () => {
     moveNativeCamera(animationTargetRef.current ?? camera, animationTargetRef.current !== null);
-  });
+  };
+  const restoreCameraInEffect = useEffectEvent(restoreCamera);
   useEffect(() => {
-    if (isReady) restoreCamera();
+    if (isReady) restoreCameraInEffect();
   }, [isReady, centerOffset]);
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
@@ -86,5 +87,5 @@ export function useMapCamera({
     if (!areCamerasClose(camera, restingCamera)) setCamera(restingCamera);
   };
 
-  return { mapRef, camera, viewport, mapPadding, handleLayout, handleRegionChangeComplete };
+  return { mapRef, camera, viewport, mapPadding, restoreCamera, handleLayout, handleRegionChangeComplete };
 }
