@@ -19,9 +19,9 @@ export function mountApp(dependencies) {
   );
 }
 
-/** Lets pending promises and zero-delay timers settle. */
+/** Lets pending promises and the tab navigator's 32 ms transition timer settle. */
 export function flushUpdates() {
-  return act(() => new Promise((resolve) => setTimeout(resolve)));
+  return act(() => new Promise((resolve) => setTimeout(resolve, 40)));
 }
 
 export async function launchApp(dependencies) {
@@ -73,3 +73,10 @@ export function getListedSites() {
 }
 
 export const getListedNames = () => getListedSites().map((site) => site.name);
+
+export const openFilters = () => pressButton(/^Filters/);
+
+/** Turns one switch of the open filter sheet on or off. */
+export const toggleFilter = (label) => pressControl('switch', new RegExp(`^${label}`));
+
+export const applyFilters = () => pressButton(/^Apply/);
