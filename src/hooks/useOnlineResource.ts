@@ -1,3 +1,4 @@
+import type { BaseQueryFn, TypedUseQuery } from '@reduxjs/toolkit/query/react';
 import { useEffect, useState } from 'react';
 
 import type { LoadFailure, LoadResult } from '../store/loadResource';
@@ -20,10 +21,7 @@ export interface ResourceState<Value> extends LoadState {
 }
 
 interface Endpoint<Request, Value> {
-  useQuery(
-    query: ResourceQuery<Request>,
-    options: { skip?: boolean },
-  ): { data?: LoadResult<Value>; isFetching: boolean; refetch(): unknown };
+  useQuery: TypedUseQuery<LoadResult<Value>, ResourceQuery<Request>, BaseQueryFn>;
 }
 
 /** Loads one endpoint of `onlineApi`, and again when connectivity changes or the value expires. */
@@ -35,7 +33,7 @@ export function useOnlineResource<Request, Value>(
   const isOnline = useAppSelector((state) => state.connectivity.isOnline);
   const [canFetch, setCanFetch] = useState(isOnline);
 
-  const { data, isFetching, refetch } = endpoint.useQuery({ request, canFetch }, {});
+  const { data, isFetching, refetch } = endpoint.useQuery({ request, canFetch });
   // An expired value shows at once, because a request on a weak signal can take until its timeout.
   const { data: cachedData } = endpoint.useQuery({ request, canFetch: false }, { skip: data !== undefined });
 

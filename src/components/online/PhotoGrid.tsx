@@ -36,7 +36,7 @@ export function PhotoGrid({ photos, onOpenPhoto, onImageError }: PhotoGridProps)
         onPress={() => (isExpander ? setIsExpanded(true) : onOpenPhoto(photos, index))}
         style={styles.tile}
       >
-        <Icon icon={ImageIcon} color="outline" size={iconSizes.lg} />
+        <Icon icon={ImageIcon} color="textSecondary" size={iconSizes.lg} />
         <Image
           testID={`photo-${photo.photoId}`}
           source={photo.mediumUrl}
