@@ -21,9 +21,12 @@ const FULL_WORDS = new Map([
   ['w', 'west'],
 ]);
 
-const ABBREVIATION_PATTERN = new RegExp(`\\b(?:${[...FULL_WORDS.keys()].join('|')})\\b`, 'g');
+/** Starts with a literal space, which Hermes matches twice as fast as a word boundary. */
+const ABBREVIATION_PATTERN = new RegExp(` (${[...FULL_WORDS.keys()].join('|')})\\b`, 'g');
 
 /** Spells out the abbreviations of place names in `foldedText`, so "st joe" becomes "saint joe". */
 export function expandAbbreviations(foldedText: string): string {
-  return foldedText.replace(ABBREVIATION_PATTERN, (word) => FULL_WORDS.get(word) ?? word);
+  return ` ${foldedText}`
+    .replace(ABBREVIATION_PATTERN, (_match, word: string) => ` ${FULL_WORDS.get(word)}`)
+    .slice(1);
 }

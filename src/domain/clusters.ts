@@ -1,15 +1,18 @@
 import Supercluster from 'supercluster';
 
 import { isInBounds, type Bounds, type Coordinate } from './geo';
-import { CELL_SIZE, groupByCell } from './mapGrid';
+import { CELL_SIZE, getNeighborOffsets, groupByCell } from './mapGrid';
 import { MAX_ZOOM, type MapViewport } from './mapModel';
 import { getWorldSize, padBounds } from './mercator';
 import type { SiteSummary } from './site';
 
-/** The least distance between two clusters, in points. The widest bubble is 52 points. */
-export const CLUSTER_RADIUS = 64;
+/**
+ * The least distance between two clusters, in points. The widest bubble is 52 points. It must not exceed
+ * `CELL_SIZE`, so that only adjacent cells affect each other.
+ */
+export const CLUSTER_RADIUS = CELL_SIZE;
 
-/** A phone shows about half as many clusters where sites are densest. */
+/** A phone shows fewer clusters than this even where sites are densest. */
 const MAX_CLUSTER_COUNT = 90;
 
 /** A map may settle just below the zoom that it was sent to. */
@@ -21,17 +24,15 @@ export interface Cluster extends Coordinate {
   sites: SiteSummary[];
 }
 
-/** The sites of one grid cell, at their mean position. */
-interface Cell extends Coordinate {
-  sites: [SiteSummary, ...SiteSummary[]];
-  /** The position in the input of supercluster, which grows each cluster around its earliest point. */
-  order: number;
-}
-
-/** The clusters of the whole world at one zoom, so panning never changes them. */
+/** The sites in each occupied cell of the map grid at one zoom. */
 export interface ClusterIndex {
   zoom: number;
-  supercluster: Supercluster<Cell>;
+  sitesByCell: ReadonlyMap<number, [SiteSummary, ...SiteSummary[]]>;
+}
+
+interface Cell {
+  key: number;
+  sites: SiteSummary[];
 }
 
 /** Returns the whole zoom whose clusters a camera at `cameraZoom` shows. */
@@ -39,60 +40,95 @@ export function getClusterZoom(cameraZoom: number): number {
   return Math.max(0, Math.min(MAX_ZOOM, Math.floor(cameraZoom + ZOOM_TOLERANCE)));
 }
 
-function createCell(sites: Cell['sites'], order: number): Cell {
+export function createClusterIndex(sites: readonly SiteSummary[], zoom: number): ClusterIndex {
+  return { zoom, sitesByCell: groupByCell(sites, zoom) };
+}
+
+function getCentroid({ sites }: Cell): Coordinate {
   let latSum = 0;
   let lonSum = 0;
   for (const site of sites) {
     latSum += site.lat;
     lonSum += site.lon;
   }
-  return { lat: latSum / sites.length, lon: lonSum / sites.length, sites, order };
+  return { lat: latSum / sites.length, lon: lonSum / sites.length };
+}
+
+function compareFullestFirst(first: Cell, second: Cell): number {
+  return second.sites.length - first.sites.length || first.key - second.key;
 }
 
 /**
- * Two choices keep this fast on Hermes: supercluster builds one zoom level instead of all of them, and it
- * receives grid cells instead of sites. The fullest cells go first, so clusters form where sites are dense.
+ * Returns the cells that determine the clusters of `cellKeys`. A cluster is its fullest cell and some of that
+ * cell's neighbours, so it lies within two cells of any member. Which cluster a cell joins depends only on its
+ * fuller neighbours, and in turn on theirs.
  */
-export function createClusterIndex(sites: readonly SiteSummary[], zoom: number): ClusterIndex {
-  const cells = groupByCell(sites, zoom)
-    .sort((first, second) => second.length - first.length)
-    .map(createCell);
-  const supercluster = new Supercluster<Cell>({
+function findDeterminingCells({ zoom, sitesByCell }: ClusterIndex, cellKeys: Iterable<number>): Cell[] {
+  const neighborOffsets = getNeighborOffsets(zoom);
+  const getCell = (key: number) => ({ key, sites: sitesByCell.get(key) ?? [] });
+  const distancesByKey = new Map(Array.from(cellKeys, (key) => [key, 0]));
+  // Iterating a Map also visits the entries that are added on the way, so this is a breadth-first search.
+  distancesByKey.forEach((distance, key) => {
+    for (const offset of neighborOffsets) {
+      const neighborKey = key + offset;
+      if (!sitesByCell.has(neighborKey) || distancesByKey.has(neighborKey)) continue;
+      if (distance < 2 || compareFullestFirst(getCell(neighborKey), getCell(key)) < 0) {
+        distancesByKey.set(neighborKey, distance + 1);
+      }
+    }
+  });
+  return Array.from(distancesByKey.keys(), getCell);
+}
+
+/** Returns the cells of each cluster. Supercluster grows clusters in input order, so around the fullest cells. */
+function clusterCells(cells: Cell[], zoom: number): Cell[][] {
+  const supercluster = new Supercluster<{ cells: Cell[] }, { cells: Cell[] }>({
     minZoom: zoom,
     maxZoom: zoom,
     radius: CLUSTER_RADIUS,
     extent: getWorldSize(0),
     nodeSize: 16,
-  }).load(
-    cells.map((cell) => ({
-      type: 'Feature',
-      properties: cell,
-      geometry: { type: 'Point', coordinates: [cell.lon, cell.lat] },
-    })),
+    reduce: (accumulated, properties) => {
+      accumulated.cells = accumulated.cells.concat(properties.cells);
+    },
+  });
+  supercluster.load(
+    cells.sort(compareFullestFirst).map((cell) => {
+      const { lat, lon } = getCentroid(cell);
+      return {
+        type: 'Feature',
+        properties: { cells: [cell] },
+        geometry: { type: 'Point', coordinates: [lon, lat] },
+      };
+    }),
   );
-  return { zoom, supercluster };
+  return supercluster.getClusters([-180, -90, 180, 90], zoom).map(({ properties }) => properties.cells);
 }
 
-/** Places the cluster on its first cell. First cells are a radius apart, whereas centroids can overlap. */
+/** Places the cluster on its fullest cell. Those cells are a radius apart, so bubbles do not overlap. */
 function mergeCells(cells: readonly Cell[], zoom: number): Cluster {
-  const { lat, lon, sites } = cells.reduce((first, cell) => (cell.order < first.order ? cell : first));
-  return { key: `cluster:${zoom}:${sites[0].id}`, lat, lon, sites: cells.flatMap((cell) => cell.sites) };
+  const fullestCell = cells.reduce((fullest, cell) =>
+    compareFullestFirst(cell, fullest) < 0 ? cell : fullest,
+  );
+  const sites = cells.reduce<SiteSummary[]>((merged, cell) => merged.concat(cell.sites), []);
+  return { key: `cluster:${zoom}:${fullestCell.key}`, ...getCentroid(fullestCell), sites };
 }
 
-/** Returns each cluster that has a site in `bounds` or within one cell of them. */
-export function getClusters({ zoom, supercluster }: ClusterIndex, bounds: Bounds): Cluster[] {
-  const siteBounds = padBounds(bounds, CELL_SIZE, zoom);
-  // A site is within one cell of its cell's position, which is within two radii of supercluster's centroid.
-  const { west, south, east, north } = padBounds(siteBounds, CELL_SIZE + 2 * CLUSTER_RADIUS, zoom);
-  return supercluster
-    .getClusters([west, south, east, north], zoom)
-    .map(({ properties }) =>
-      'cluster_id' in properties
-        ? supercluster.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
-        : [properties],
-    )
-    .map((cells) => mergeCells(cells, zoom))
-    .filter(({ sites }) => sites.some((site) => isInBounds(site, siteBounds)));
+/**
+ * Returns the clusters of the sites in and just around `bounds`. They equal those of clustering the whole
+ * world, so panning never changes a cluster, but supercluster receives only the cells near the view and builds
+ * one zoom. Its default index, of every site at every zoom, takes hundreds of milliseconds on Hermes.
+ */
+export function getClusters(index: ClusterIndex, bounds: Bounds): Cluster[] {
+  // The padding admits the first site of every cell that overlaps `bounds`.
+  const paddedBounds = padBounds(bounds, CELL_SIZE, index.zoom);
+  const visibleKeys = new Set<number>();
+  index.sitesByCell.forEach((sites, key) => {
+    if (isInBounds(sites[0], paddedBounds)) visibleKeys.add(key);
+  });
+  return clusterCells(findDeterminingCells(index, visibleKeys), index.zoom)
+    .filter((cells) => cells.some(({ key }) => visibleKeys.has(key)))
+    .map((cells) => mergeCells(cells, index.zoom));
 }
 
 /** Returns the clusters in view. A view too large for `MAX_CLUSTER_COUNT` gets those of a lower zoom. */

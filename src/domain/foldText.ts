@@ -1,5 +1,11 @@
-/** Letters that Unicode decomposition does not reduce to ASCII. */
-const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
+/** Ends each name in the result of `foldNames`. It is a Unicode noncharacter, so no name contains it. */
+export const NAME_TERMINATOR = '\uffff';
+
+const ACCENT_OR_APOSTROPHE = /[\u0300-\u036f'`´‘’ʻʼʔ′]/;
+
+/** Characters that Unicode decomposition does not reduce to ASCII letters. */
+const SPELLINGS: Readonly<Record<string, string>> = {
+  '&': ' and ',
   æ: 'ae',
   đ: 'd',
   ł: 'l',
@@ -8,28 +14,27 @@ const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
   ß: 'ss',
 };
 
-const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`´‘’ʻʼʔ′]/g;
+function foldCharacter(character: string): string {
+  return ACCENT_OR_APOSTROPHE.test(character) ? '' : (SPELLINGS[character] ?? ' ');
+}
 
-/**
- * Reduces each line of `text` to lowercase ASCII words and digits, separated by single spaces. Folding many
- * names as the lines of one text is much faster on Hermes than folding them one by one.
- */
-function foldLines(text: string): string {
+/** Reduces `text` to lowercase ASCII words and digits, separated by single spaces. */
+function foldText(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
-    .replace(ACCENTS_AND_APOSTROPHES, '')
-    .replace(/[æđłøœß]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/&/g, ' and ')
-    .replace(/[^a-z0-9\n ]+/g, ' ')
+    .replace(/[^a-z0-9 \uffff]/g, foldCharacter)
     .replace(/ {2,}/g, ' ');
 }
 
-/** Returns the folded names, one a line. A space precedes every word, including the first of a line. */
+/**
+ * Returns the folded names as one text, with a space before every word and `NAME_TERMINATOR` after every
+ * name. Folding one long string is much faster on Hermes than folding each name.
+ */
 export function foldNames(items: readonly { name: string }[]): string {
-  return foldLines(` ${items.map(({ name }) => name.replaceAll('\n', ' ')).join('\n ')}`);
+  return foldText(` ${items.map(({ name }) => name).join(`${NAME_TERMINATOR} `)}${NAME_TERMINATOR}`);
 }
 
 export function foldWords(text: string): string[] {
-  return foldLines(text).match(/\S+/g) ?? [];
+  return foldText(text).match(/[a-z0-9]+/g) ?? [];
 }

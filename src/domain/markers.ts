@@ -29,7 +29,7 @@ function thinPins(pins: readonly PinMarker[], { camera, bounds }: MapViewport, m
   for (let zoom = getClusterZoom(camera.zoom); ; zoom--) {
     const visiblePins = keptPins.filter((pin) => isInBounds(pin, paddedBounds));
     if (visiblePins.length <= maxCount) return { keptPins, visiblePins };
-    keptPins = groupByCell(keptPins, zoom).map(([firstPin]) => firstPin);
+    keptPins = Array.from(groupByCell(keptPins, zoom).values(), ([firstPin]) => firstPin);
   }
 }
 

@@ -1,4 +1,4 @@
-import { foldNames } from './foldText';
+import { foldNames, NAME_TERMINATOR } from './foldText';
 import { getDistanceMi, type Coordinate } from './geo';
 import type { SiteSummary } from './site';
 
@@ -12,7 +12,7 @@ function sortByKeys(sites: readonly SiteSummary[], keys: readonly (string | numb
 
 /** Ignores case, accents and punctuation. */
 export function sortSitesByName(sites: readonly SiteSummary[]): SiteSummary[] {
-  return sortByKeys(sites, foldNames(sites).split('\n'));
+  return sortByKeys(sites, foldNames(sites).split(NAME_TERMINATOR));
 }
 
 export function sortSitesByDistance(sites: readonly SiteSummary[], origin: Coordinate): SiteSummary[] {
