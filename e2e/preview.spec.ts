@@ -8,8 +8,8 @@ const OFFLINE_BANNER = 'Offline — map tiles unavailable';
 const getPhone = (page: Page) => page.getByTitle('Pinyon', { exact: true }).contentFrame();
 const getFontSize = (text: Locator) => text.evaluate((node) => parseFloat(getComputedStyle(node).fontSize));
 
-async function openDesktopPage(page: Page, url = '/'): Promise<void> {
-  await page.goto(url);
+async function openDesktopPage(page: Page): Promise<void> {
+  await page.goto('/');
   await getPhone(page).getByRole('tab', { name: 'Map' }).waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
@@ -103,8 +103,24 @@ test.describe('in a narrow window', () => {
     expect(await getFontSize(cappedText)).toBeCloseTo(cappedTextSize * 1.3);
   });
 
+  test('scrolls a row of chips by a mouse drag without pressing a chip', async ({ page, preview }) => {
+    await preview.open();
+    const siteCount = page.getByText(/sites in view/);
+    const initialCountText = await siteCount.innerText();
+    const chip = page.getByText('Tents', { exact: true });
+    const { x, y } = await chip.evaluate((node) => node.getBoundingClientRect().toJSON());
+
+    await page.mouse.move(x + 5, y + 5);
+    await page.mouse.down();
+    await page.mouse.move(x - 95, y + 5, { steps: 5 });
+    await page.mouse.up();
+
+    expect((await chip.boundingBox())?.x).toBeCloseTo(x - 100, 0);
+    await expect(siteCount).toHaveText(initialCountText);
+  });
+
   test('shows the link or text that a hand-off sends, by the current settings', async ({ page, preview }) => {
-    await preview.open({ platform: 'android' });
+    await preview.open({ os: 'android' });
     await preview.openSite('Hartman Rocks');
     const plannerButton = page.getByRole('button', { name: 'Send to trip planner' });
 

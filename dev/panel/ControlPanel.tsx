@@ -17,7 +17,7 @@ export function ControlPanel() {
       <section>
         <h2 className="eyebrow">Phone</h2>
         <OptionField name="connectivity" label="Connection" />
-        <OptionField name="platform" label="Platform" />
+        <OptionField name="os" label="Platform" />
         <OptionField name="textSize" label="Text size" />
         <OptionField name="planner" label="Trip planner" />
       </section>

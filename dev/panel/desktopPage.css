@@ -82,7 +82,7 @@
   font-size: 13px;
 }
 
-.field > input {
+.field > input[type='text'] {
   padding: 0 12px;
 }
 

@@ -5,8 +5,10 @@ import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-a
 import { App } from '../../src/App';
 import type { AppDependencies } from '../../src/store/dependencies';
 import { isInPhoneFrame, useSetting, watchSetting } from '../settings/settingsStore';
+import { enableDragScrolling } from './dragScrolling';
 import './phoneScreen.css';
 import { SYSTEM_BAR_INSETS, SystemBars } from './SystemBars';
+import './textInputPolyfill';
 import { setTextScale } from './textScaling';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -24,6 +26,7 @@ export function PhoneScreen({ dependencies }: { dependencies: AppDependencies })
 
   useLayoutEffect(() => setTextScale(Number(textSize) / 100), [textSize]);
   useEffect(() => watchSetting('location', dispatchForegroundEvent), []);
+  useEffect(() => enableDragScrolling(), []);
 
   return (
     <SafeAreaFrameContext value={frame}>

@@ -32,6 +32,11 @@
   visibility: hidden;
 }
 
+/* The tab navigator only stacks an inactive tab behind the active one, where it would still take focus. */
+.phone-screen [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 /* The text that has a `maxFontSizeMultiplier` on the phone. */
 .phone-screen :is([role='tab'], [data-testid='capped-text'], .leaflet-container) {
   --text-scale: min(var(--system-text-scale), 1.3);

@@ -23,6 +23,6 @@ describe('parseSettings', () => {
 
 describe('serializeSettings', () => {
   it('omits default values', () => {
-    expect(serializeSettings(parseSettings('?platform=ios&location=denied'))).toBe('location=denied');
+    expect(serializeSettings(parseSettings('?os=ios&location=denied'))).toBe('location=denied');
   });
 });

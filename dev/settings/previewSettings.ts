@@ -3,11 +3,11 @@ import * as z from 'zod/mini';
 import type { Coordinate } from '../../src/domain/geo';
 import { SERVICE_MODES } from '../services/createStandInServices';
 
-/** The values of each URL parameter. The first is the default. */
+/** The values of each URL parameter, default first. The Expo server reserves the name `platform`. */
 export const SETTING_OPTIONS = {
   connectivity: ['online', 'offline'],
   location: ['notAsked', 'granted', 'approximate', 'denied', 'noFix', 'slow'],
-  platform: ['ios', 'android'],
+  os: ['ios', 'android'],
   planner: ['installed', 'missing'],
   ...SERVICE_MODES,
   siteImport: ['normal', 'slow', 'failing'],

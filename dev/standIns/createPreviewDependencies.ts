@@ -12,7 +12,7 @@ export async function createPreviewDependencies(): Promise<AppDependencies> {
   const [database, bundledData] = await Promise.all([openPersistedDatabase(), loadBundledData()]);
   return {
     get operatingSystem() {
-      return getSettings().platform;
+      return getSettings().os;
     },
     MapView: ThemeReportingMap,
     database,
