@@ -4,6 +4,7 @@ import { PROPERTY_OPTIONS } from '../../test/arbitraries';
 import { buildSiteSummary } from '../../test/builders';
 import { buildViewport } from '../../test/buildViewport';
 import { createClusterIndex, getClusters, getClusterZoom } from './clusters';
+import { getWorldSize } from './mercator';
 
 const WORLD_BOUNDS = { west: -180, south: -90, east: 180, north: 90 };
 
@@ -39,4 +40,17 @@ it('gives a small view the same clusters as the whole world', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+it('pairs the sites of a long chain the same way from any view', () => {
+  const degreesPerPoint = 360 / getWorldSize(8);
+  const sites = Array.from({ length: 20 }, (_, index) =>
+    buildSiteSummary({ id: `${index}`, lon: (60 + index * 63) * degreesPerPoint }),
+  );
+  const index = createClusterIndex(sites, 8);
+  const clustersInViews = sites.flatMap((site) =>
+    getClusters(index, buildViewport({ ...site, zoom: 8 }, 1, 1).bounds),
+  );
+
+  expect(getClusters(index, WORLD_BOUNDS)).toEqual(expect.arrayContaining(clustersInViews));
 });

@@ -22,6 +22,17 @@ export function createPin(
   return { kind, key: `${kind}:${id}`, id, name, lat, lon };
 }
 
+/** Compares the fields that can differ under one key. A generic shallow comparison is slow for 10,000 pins. */
+export function areMarkersEqual(first: MapMarker, second: MapMarker): boolean {
+  const getLabel = (marker: MapMarker) => (marker.kind === 'cluster' ? marker.count : marker.name);
+  return (
+    first.key === second.key &&
+    first.lat === second.lat &&
+    first.lon === second.lon &&
+    getLabel(first) === getLabel(second)
+  );
+}
+
 /** Keeps the first pin of each grid cell, on ever coarser grids, until at most `maxCount` are in view. */
 function thinPins(pins: readonly PinMarker[], { camera, bounds }: MapViewport, maxCount: number) {
   const paddedBounds = padBounds(bounds, CELL_SIZE, camera.zoom);

@@ -25,6 +25,8 @@ const SITES = [
   ['Deadhorse (Site #2)', 'AK'],
   ['Rock & Pine', 'WV'],
   ['Laurel Fork', 'VA'],
+  ['Salmon Landing', 'AK'],
+  ['Upper La Sal', 'UT'],
   ['N Fk Łutsel CG', 'BC'],
   ['Mount Adams', 'WA'],
   ['Mount Washington Trailhead', 'NV'],
@@ -64,6 +66,7 @@ it.each([
   ['st', ['St. Joe River', 'Saint Joe Lake', 'Stone Cellar']],
   ['north fork lutsel campground', ['N Fk Łutsel CG']],
   ['mount washington', ['Mount Washington Trailhead', 'Mount Adams']],
+  ['la sal', ['Upper La Sal', 'Salmon Landing']],
   ['rock and pine', ['Rock & Pine']],
   ['dead horse 2', ['Deadhorse (Site #2)']],
 ])('finds %j', (query, expectedNames) => {

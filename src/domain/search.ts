@@ -15,15 +15,15 @@ export interface Match<T> {
   rank: number;
 }
 
-/** How a name matches: all of it, its start, the starts of its words, or the inside of a word. */
-type NameMatch = 'exact' | 'prefix' | 'words' | 'substring';
+/** How a name matches: all of it, its start, consecutive words, any words, or the inside of a word. */
+type NameMatch = 'exact' | 'prefix' | 'phrase' | 'words' | 'substring';
 
-const STATE_ONLY_RANKS = { state: 0, possibleState: 8 };
+const STATE_ONLY_RANKS = { state: 0, possibleState: 10 };
 
 const RANKS: Record<Interpretation['kind'], Record<NameMatch, number>> = {
-  name: { exact: 1, prefix: 2, words: 5, substring: 6 },
-  state: { exact: 1, prefix: 3, words: 4, substring: 6 },
-  possibleState: { exact: 5, prefix: 7, words: 7, substring: 8 },
+  name: { exact: 1, prefix: 2, phrase: 6, words: 7, substring: 8 },
+  state: { exact: 1, prefix: 3, phrase: 4, words: 5, substring: 8 },
+  possibleState: { exact: 6, prefix: 9, phrase: 9, words: 9, substring: 10 },
 };
 
 /** A shorter term matches only the start of a word, so "horse" finds Deadhorse but "ash" skips Wash. */
@@ -49,6 +49,7 @@ function visitMatches(
   const substrings = terms.map((term) => (term.length < MIN_SUBSTRING_LENGTH ? ` ${term}` : term));
   const classifyName = (name: string): NameMatch | null => {
     if (name.startsWith(phrase)) return name.trimEnd() === phrase ? 'exact' : 'prefix';
+    if (name.includes(phrase)) return 'phrase';
     if (wordStarts.every((wordStart) => name.includes(wordStart))) return 'words';
     return substrings.every((substring) => name.includes(substring)) ? 'substring' : null;
   };

@@ -1,10 +1,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import { getClusterAction, type ClusterAction } from '../domain/clusterAction';
 import { createClusterIndex, excludeSites, getVisibleClusters } from '../domain/clusters';
 import type { MapMarker } from '../domain/mapModel';
-import { createClusterMarker, createPin, getSavedPins } from '../domain/markers';
+import { areMarkersEqual, createClusterMarker, createPin, getSavedPins } from '../domain/markers';
 import { selectMatchingSites, selectMatchingSiteSet, selectSitesById } from './browseSelectors';
 import { createBrowseSelector, reuseEqualList, type BrowseRootState } from './createBrowseSelector';
 
@@ -33,10 +32,13 @@ const selectFavoritePins = createBrowseSelector(
       const isShown = site === undefined || matchingSites.has(site);
       return isShown ? [createPin('favorite', favorite.siteId, site ?? favorite)] : [];
     }),
+  reuseEqualList(areMarkersEqual),
 );
 
-const selectWaypointPins = createBrowseSelector([selectWaypoints], (waypoints) =>
-  Object.values(waypoints).map((waypoint) => createPin('waypoint', waypoint.id, waypoint)),
+const selectWaypointPins = createBrowseSelector(
+  [selectWaypoints],
+  (waypoints) => Object.values(waypoints).map((waypoint) => createPin('waypoint', waypoint.id, waypoint)),
+  reuseEqualList(areMarkersEqual),
 );
 
 const selectSavedPins = createBrowseSelector(
@@ -70,7 +72,7 @@ export const selectMapMarkers = createBrowseSelector(
     ...visiblePins,
     ...(selectedPin && !visiblePins.some(({ key }) => key === selectedPin.key) ? [selectedPin] : []),
   ],
-  reuseEqualList(shallowEqual),
+  reuseEqualList(areMarkersEqual),
 );
 
 /** Returns what a press on a cluster does. A cluster that is no longer shown has no sites to choose from. */
