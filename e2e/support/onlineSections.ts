@@ -5,7 +5,7 @@ export const SITE_NAME = 'Hansen Mill Dispersed Camping';
 type SectionTitle = 'Weather' | 'Photos nearby' | 'Drive' | 'Hiking and biking';
 
 /** Clears the status bar and the collapsed title bar. */
-const SCROLL_MARGIN_PX = 112;
+const SCROLL_MARGIN_PX = 118;
 
 export function getSection(page: Page, title: SectionTitle): Locator {
   return page.getByRole('region', { name: title, exact: true });

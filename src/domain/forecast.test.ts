@@ -1,5 +1,5 @@
 import { buildForecast, buildForecastPeriod } from '../../test/onlineBuilders';
-import { getForecastDays } from './forecast';
+import { getForecastDays, getTemperatureRange } from './forecast';
 
 const buildPeriod = (start, end, isDaytime, precipitationPct = null) =>
   buildForecastPeriod({
@@ -41,4 +41,8 @@ it('pairs a day with the following night and takes the higher chance of precipit
 
 it('lists at most seven days', () => {
   expect(getForecastDays([...buildForecast(0), ...buildForecast(7 * 86_400_000)], 0)).toHaveLength(7);
+});
+
+it('spans the temperature range from the coldest night to the warmest day', () => {
+  expect(getTemperatureRange(getForecastDays(buildForecast(0), 0))).toEqual({ minC: 5, maxC: 25 });
 });

@@ -74,3 +74,18 @@ export function getForecastDays(periods: readonly ForecastPeriod[], nowMs: numbe
     })
     .slice(0, MAX_FORECAST_DAY_COUNT);
 }
+
+export interface TemperatureRange {
+  minC: number;
+  maxC: number;
+}
+
+/** Returns `null` when none of `days` has a temperature. */
+export function getTemperatureRange(days: readonly ForecastDay[]): TemperatureRange | null {
+  const temperaturesC = days
+    .flatMap(({ day, night }) => [day, night])
+    .flatMap((period) => period?.tempC ?? []);
+  return temperaturesC.length === 0
+    ? null
+    : { minC: Math.min(...temperaturesC), maxC: Math.max(...temperaturesC) };
+}

@@ -1,6 +1,7 @@
 import { buildWeatherAlert, buildWeatherSnapshot } from '../../test/onlineBuilders';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './lifetime';
 import {
+  formatAlertDescription,
   formatAlertTitle,
   formatForecastWind,
   formatObservationSource,
@@ -44,12 +45,8 @@ it.each([
 });
 
 it.each([
-  ['2026-06-15T10:00:00-06:00', '2026-06-15T20:00:00-06:00', 'Red Flag Warning until 8:00 PM'],
-  [
-    '2026-06-15T20:00:00-06:00',
-    '2026-06-16T10:00:00-06:00',
-    'Red Flag Warning from 8:00 PM until Tue 10:00 AM',
-  ],
+  ['2026-06-15T10:00:00-06:00', '2026-06-15T20:00:00-06:00', 'Red Flag Warning until 8 PM'],
+  ['2026-06-15T20:00:00-06:00', '2026-06-16T10:00:00-06:00', 'Red Flag Warning from 8 PM until Tue 10 AM'],
   [null, null, 'Red Flag Warning'],
 ])('titles an alert from %s to %s', (startsAt, endsAt, expected) => {
   expect(normalizeSpaces(formatAlertTitle(buildWeatherAlert({ startsAt, endsAt }), TIME_ZONE, NOW_MS))).toBe(
@@ -62,4 +59,12 @@ it.each([
   [{ minKt: 8.69, maxKt: 8.69, direction: null }, 'km', '16 km/h'],
 ])('formats the wind %j in %s', (wind, units, expected) => {
   expect(formatForecastWind(wind, units)).toBe(expected);
+});
+
+it.each([
+  ['* WINDS...West 20 mph.\n\nIMPACT...Falling limbs.', 'Winds: West 20 mph.\n\nImpact: Falling limbs.'],
+  ['...DRY LIGHTNING TONIGHT...\n\n.A front arrives.', 'DRY LIGHTNING TONIGHT\n\nA front arrives.'],
+  ['.5 inches of rain fell.', '.5 inches of rain fell.'],
+])('removes the markup of the alert description %j', (description, expected) => {
+  expect(formatAlertDescription(description)).toBe(expected);
 });

@@ -63,7 +63,7 @@ export function formatObservationSource(
   return `${source} and ${formatFeet(Math.round(Math.abs(heightFt) / 100) * 100, units)} ${heightFt > 0 ? 'higher' : 'lower'}`;
 }
 
-/** For example "Red Flag Warning until 8:00 PM". */
+/** For example "Red Flag Warning until 8 PM". */
 export function formatAlertTitle(
   { event, startsAt, endsAt }: WeatherAlert,
   timeZone: string | null,
@@ -74,7 +74,17 @@ export function formatAlertTitle(
       ? ` from ${formatDayAndTime(startsAt, timeZone, nowMs)}`
       : '';
   const end = endsAt === null ? '' : ` until ${formatDayAndTime(endsAt, timeZone, nowMs)}`;
-  return event + start + end;
+  return event + (start + end).replaceAll(':00', '');
+}
+
+/** Turns the provider's teletype markup, as in "* WINDS...West 20 mph", into "Winds: West 20 mph". */
+export function formatAlertDescription(description: string): string {
+  return description
+    .replace(
+      /^(?:\* )?([A-Z])([A-Z /]+)\.{3}(?=.)/gm,
+      (_match, initial: string, rest: string) => `${initial}${rest.toLowerCase()}: `,
+    )
+    .replace(/^\.+(?!\d)|\.{3}$/gm, '');
 }
 
 /** For example "SW 5 to 10 mph". */

@@ -18,6 +18,7 @@ export interface LoadState {
 
 export interface ResourceState<Value> extends LoadState {
   value: Value | undefined;
+  fetchedAtMs: number | undefined;
 }
 
 interface Endpoint<Request, Value> {
@@ -47,6 +48,7 @@ export function useOnlineResource<Request, Value>(
   const result = data ?? cachedData;
   return {
     value: result?.entry?.value,
+    fetchedAtMs: result?.entry?.fetchedAtMs,
     isPending: data === undefined,
     isFetching,
     failure: data?.failure ?? null,

@@ -56,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.tile,
-    backgroundColor: colors.background,
+    backgroundColor: colors.primaryContainer,
   },
   period: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: 2 },

@@ -1,26 +1,36 @@
+import Droplet from 'lucide-react-native/icons/droplet';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { MAX_FORECAST_DAY_COUNT, type ForecastDay, type ForecastPeriod } from '../../domain/forecast';
+import {
+  getTemperatureRange,
+  MAX_FORECAST_DAY_COUNT,
+  type ForecastDay,
+  type ForecastPeriod,
+  type TemperatureRange,
+} from '../../domain/forecast';
 import { parseSkyCondition } from '../../domain/skyCondition';
 import { formatDegrees } from '../../domain/units';
 import { useUnits } from '../../hooks/useUnits';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { typography } from '../../styles/typography';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { ForecastDetail } from './ForecastDetail';
 import { Skeleton, SkeletonShape } from './Skeleton';
 import { SkyIcon } from './SkyIcon';
+import { TemperatureBar } from './TemperatureBar';
 
 const SKY_ICON_SIZE = 22;
-const COLUMN_HEIGHT = 122;
+const COLUMN_HEIGHT = 160;
 
 export function ForecastStrip({ days }: { days: ForecastDay[] }) {
   const styles = useStyles();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const selectedDay = days.find(({ date }) => date === selectedDate);
+  const weekRange = getTemperatureRange(days);
 
   return (
     <View style={styles.forecast}>
@@ -34,6 +44,7 @@ export function ForecastStrip({ days }: { days: ForecastDay[] }) {
           <DayColumn
             key={day.date}
             day={day}
+            weekRange={weekRange}
             isSelected={day === selectedDay}
             onPress={() => setSelectedDate(day === selectedDay ? null : day.date)}
           />
@@ -44,7 +55,14 @@ export function ForecastStrip({ days }: { days: ForecastDay[] }) {
   );
 }
 
-function DayColumn({ day, isSelected, onPress }: { day: ForecastDay; isSelected: boolean; onPress(): void }) {
+interface DayColumnProps {
+  day: ForecastDay;
+  weekRange: TemperatureRange | null;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function DayColumn({ day, weekRange, isSelected, onPress }: DayColumnProps) {
   const styles = useStyles();
   const units = useUnits();
   const { name, firstPeriod, precipitationPct } = day;
@@ -80,12 +98,20 @@ function DayColumn({ day, isSelected, onPress }: { day: ForecastDay; isSelected:
         size={SKY_ICON_SIZE}
       />
       <Text variant="label">{high ?? '–'}</Text>
+      <TemperatureBar range={getTemperatureRange([day])} scale={weekRange} />
       <Text variant="secondary" color="textSecondary">
         {low ?? '–'}
       </Text>
-      <Text variant="captionStrong" color="primary" style={styles.chance}>
-        {chance}
-      </Text>
+      <View style={styles.chance}>
+        {chance && (
+          <>
+            <Icon icon={Droplet} color="primary" size={10} isFilled />
+            <Text variant="captionStrong" color="primary">
+              {chance}
+            </Text>
+          </>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -99,6 +125,7 @@ export function ForecastSkeleton() {
           <SkeletonShape width={26} height={10} />
           <SkeletonShape width={SKY_ICON_SIZE} height={SKY_ICON_SIZE} />
           <SkeletonShape width={22} height={12} />
+          <SkeletonShape width={6} height={32} />
           <SkeletonShape width={18} height={10} />
         </View>
       ))}
@@ -123,7 +150,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.tile,
   },
   selected: { backgroundColor: colors.primaryContainer },
-  chance: { minHeight: typography.captionStrong.lineHeight },
+  chance: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    minHeight: typography.captionStrong.lineHeight,
+  },
   skeleton: { height: COLUMN_HEIGHT, flexDirection: 'row' },
   skeletonColumn: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingTop: spacing.md },
 }));

@@ -6,9 +6,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { formatAlertTitle } from '../../domain/onlineText';
+import { formatTime } from '../../domain/dates';
+import { formatAlertDescription, formatAlertTitle } from '../../domain/onlineText';
 import type { WeatherAlert } from '../../domain/weatherAlert';
-import type { LoadState } from '../../hooks/useOnlineResource';
+import type { ResourceState } from '../../hooks/useOnlineResource';
 import { radii, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Icon } from '../common/Icon';
@@ -20,7 +21,7 @@ const ICON_SIZE = 18;
 
 interface WeatherAlertsProps {
   alerts: WeatherAlert[];
-  state: LoadState;
+  state: ResourceState<unknown>;
   timeZone: string | null;
   nowMs: number;
 }
@@ -53,6 +54,11 @@ export function WeatherAlerts({ alerts, state, timeZone, nowMs }: WeatherAlertsP
           <Text variant="label" color={hasFailed ? 'warning' : 'textSecondary'} style={styles.title}>
             {hasFailed ? 'Couldn’t check for new alerts' : 'No active alerts'}
           </Text>
+          {!hasFailed && state.fetchedAtMs !== undefined && (
+            <Text variant="caption" color="textSecondary" isCapped>
+              as of {formatTime(new Date(state.fetchedAtMs), timeZone)}
+            </Text>
+          )}
         </View>
       )}
     </View>
@@ -68,7 +74,7 @@ function AlertBanner({
 }) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const summary = [headline, description].filter(Boolean).join('\n\n');
+  const summary = [headline, description && formatAlertDescription(description)].filter(Boolean).join('\n\n');
 
   return (
     <View style={styles.banner}>
@@ -95,7 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   alerts: { gap: spacing.sm },
   skeleton: { borderRadius: radii.tile },
   banner: { borderRadius: radii.tile, backgroundColor: colors.warningContainer },
-  status: { borderRadius: radii.tile, backgroundColor: colors.background },
+  status: { borderRadius: radii.tile, backgroundColor: colors.surfaceVariant },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
