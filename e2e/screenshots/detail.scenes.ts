@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { serializeGpx } from '../../src/domain/gpx/serializeGpx';
 import { LANDSCAPES } from '../../src/domain/site';
+import { closeImportSummary, importFile } from '../support/favorites';
 import { countKnownFields, findSite } from '../support/sites';
 import { defineScene } from './defineScene';
 
@@ -47,3 +49,25 @@ defineScene('detail-offline', { connectivity: 'offline' }, async ({ page, previe
   await preview.openSite(richSite.name);
   await scrollToSection(page, 'Your note');
 });
+
+const WAYPOINTS_BY_SCENE = {
+  'own-spot': { name: 'Sunset ledge', lat: 38.6412, lon: -109.7731, note: 'Room for two vans' },
+  'removed-site': {
+    name: 'Mill Creek Flat',
+    lat: 38.48,
+    lon: -109.41,
+    note: 'Windy after noon',
+    id: 'removed',
+    state: 'UT',
+  },
+};
+
+for (const [scene, waypoint] of Object.entries(WAYPOINTS_BY_SCENE)) {
+  defineScene(`detail-${scene}`, { location: 'granted' }, async ({ page, preview }) => {
+    await preview.openTab('Favorites');
+    await importFile(page, serializeGpx([waypoint]));
+    await closeImportSummary(page);
+    await page.getByTestId('favorite-row').click();
+    await page.getByRole('region', { name: 'Your note' }).waitFor();
+  });
+}

@@ -58,7 +58,7 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
       ref={layoutRef}
       id={id}
       place={place}
-      landscape={status === 'loading' ? null : (site?.landscape ?? 'forest')}
+      landscape={(isSite ? place : nearestSites[0])?.landscape ?? 'forest'}
       onBack={navigation.goBack}
     >
       {isSite ? (

@@ -2,12 +2,12 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import Animated, {
-  useAnimatedRef,
+  useAnimatedScrollHandler,
   useAnimatedStyle,
   useReducedMotion,
-  useScrollOffset,
+  useSharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Place } from '../../domain/placeLinks';
 import type { Landscape } from '../../domain/site';
@@ -20,8 +20,9 @@ import { ActionBar } from '../common/ActionBar';
 import { Button } from '../common/Button';
 import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 
-/** The height of the art between the top bar and the content. */
-const ART_CLEAR_HEIGHT = 132;
+/** The height of the art between the top bar and the content, as a share of the screen's width. */
+const ART_CLEAR_RATIO = 0.34;
+const MAX_ART_CLEAR_HEIGHT = 240;
 const PARALLAX_RATIO = 0.4;
 
 export interface DetailLayoutHandle {
@@ -33,7 +34,7 @@ interface DetailLayoutProps {
   ref: Ref<DetailLayoutHandle>;
   id: string;
   place: Place;
-  landscape: Landscape | null;
+  landscape: Landscape;
   onBack(): void;
   children: ReactNode;
 }
@@ -43,10 +44,12 @@ export function DetailLayout({ ref, id, place, landscape, onBack, children }: De
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isMotionReduced = useReducedMotion();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollRef = useRef<Animated.ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const scrollOffset = useScrollOffset(scrollRef);
-  const contentTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + ART_CLEAR_HEIGHT;
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const clearHeight = Math.min(useSafeAreaFrame().width * ART_CLEAR_RATIO, MAX_ART_CLEAR_HEIGHT);
+  const contentTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + clearHeight;
   const artHeight = contentTop + radii.sheet;
   const parallaxRatio = isMotionReduced ? 0 : PARALLAX_RATIO;
 
@@ -62,7 +65,7 @@ export function DetailLayout({ ref, id, place, landscape, onBack, children }: De
     scrollToView(view) {
       if (contentRef.current === null) return;
       view.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: ART_CLEAR_HEIGHT + y - spacing.sm, animated: !isMotionReduced }),
+        scrollRef.current?.scrollTo({ y: clearHeight + y - spacing.sm, animated: !isMotionReduced }),
       );
     },
   }));
@@ -70,20 +73,20 @@ export function DetailLayout({ ref, id, place, landscape, onBack, children }: De
   return (
     <View style={styles.screen}>
       <Animated.View style={[styles.art, { height: artHeight }, artStyle]}>
-        {landscape && <LandscapeArt landscape={landscape} />}
+        <LandscapeArt landscape={landscape} />
       </Animated.View>
       <DetailTopBar
         id={id}
         place={place}
         scrollOffset={scrollOffset}
-        collapseOffset={ART_CLEAR_HEIGHT}
+        collapseOffset={clearHeight}
         onBack={onBack}
       />
       {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <Animated.ScrollView
           ref={scrollRef}
-          keyboardDismissMode="on-drag"
+          onScroll={handleScroll}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, { paddingTop: contentTop }]}
         >
@@ -98,7 +101,7 @@ export function DetailLayout({ ref, id, place, landscape, onBack, children }: De
             label="Send to trip planner"
             variant="tonal"
             onPress={() => void dispatch(sendToTripPlanner(place))}
-            style={styles.action}
+            style={[styles.action, styles.plannerAction]}
           />
           <Button
             label="Directions"
@@ -120,7 +123,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     left: 0,
     transformOrigin: 'top',
-    backgroundColor: colors.surfaceVariant,
   },
   body: { flex: 1 },
   scrollContent: { flexGrow: 1 },
@@ -132,6 +134,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  actions: { flex: 1, flexDirection: 'row', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
+  // Takes the spare width, and its own row when large text leaves less than its longest word needs.
+  plannerAction: { flexGrow: 4, flexBasis: 144 },
 }));

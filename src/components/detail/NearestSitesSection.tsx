@@ -23,7 +23,7 @@ export function NearestSitesSection({ origin, sites, onOpenSite }: NearestSitesS
   if (sites.length === 0) return null;
   return (
     <SectionCard title="Nearest free sites" caption="From this spot">
-      <DividedList>
+      <DividedList style={styles.list}>
         {sites.map((site) => (
           <Touchable key={site.id} onPress={() => onOpenSite(site.id)} style={styles.row}>
             <SiteOverview
@@ -38,4 +38,7 @@ export function NearestSitesSection({ origin, sites, onOpenSite }: NearestSitesS
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  list: { marginVertical: -spacing.sm },
+  row: { paddingVertical: spacing.md },
+});

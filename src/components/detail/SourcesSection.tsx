@@ -18,7 +18,7 @@ export function SourcesSection({ place, sources }: { place: Place; sources: Site
   const dispatch = useAppDispatch();
   return (
     <SectionCard title={sources.length > 0 ? 'Coordinates and sources' : 'Coordinates'}>
-      <DividedList>
+      <DividedList style={styles.list}>
         <View style={styles.coordinateRow}>
           <Text variant="bodyStrong" selectable style={styles.coordinate}>
             {formatCoordinate(place)}
@@ -45,6 +45,7 @@ export function SourcesSection({ place, sources }: { place: Place; sources: Site
 }
 
 const styles = StyleSheet.create({
+  list: { marginVertical: -spacing.sm },
   coordinateRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
   coordinate: { flex: 1 },
   // Aligns the icon with the link icons below it.

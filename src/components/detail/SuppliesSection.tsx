@@ -10,6 +10,7 @@ import { formatOffset } from '../../domain/siteFacts';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useUnits } from '../../hooks/useUnits';
 import { openDirections } from '../../store/handOffs';
+import { spacing } from '../../styles/metrics';
 import { DividedList } from '../common/DividedList';
 import { Icon } from '../common/Icon';
 import { IconBadge } from '../common/IconBadge';
@@ -57,7 +58,7 @@ function SupplyRow({ title, icon, origin, point }: SupplyRowProps) {
 export function SuppliesSection({ site }: { site: Site }) {
   return (
     <SectionCard title="Nearest supplies" caption="OpenStreetMap">
-      <DividedList>
+      <DividedList style={styles.list}>
         <SupplyRow title="Drinking water" icon={Droplet} origin={site} point={site.waterFill} />
         <SupplyRow title="Dump station" icon={WavesArrowDown} origin={site} point={site.dumpStation} />
       </DividedList>
@@ -65,4 +66,7 @@ export function SuppliesSection({ site }: { site: Site }) {
   );
 }
 
-const styles = StyleSheet.create({ directions: { alignItems: 'center', gap: 2 } });
+const styles = StyleSheet.create({
+  list: { marginVertical: -spacing.sm },
+  directions: { alignItems: 'center', gap: 2 },
+});

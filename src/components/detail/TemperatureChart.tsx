@@ -91,11 +91,11 @@ export function TemperatureChart({ climate, currentMonth }: { climate: Climate; 
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   column: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.xs, borderRadius: radii.tag },
-  currentColumn: { backgroundColor: colors.background },
+  currentColumn: { backgroundColor: colors.primaryContainer },
   // Wider than the column, so that three digits never wrap.
   value: { width: 36, maxWidth: 36, fontSize: 11, textAlign: 'center' },
   bar: { width: BAR_WIDTH, borderRadius: radii.pill, backgroundColor: colors.primary },
-  paleBar: { opacity: 0.3 },
+  paleBar: { opacity: 0.35 },
   month: { marginTop: 'auto', paddingTop: spacing.xs },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { height: BAR_WIDTH },

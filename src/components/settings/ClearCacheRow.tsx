@@ -38,7 +38,7 @@ export function ClearCacheRow() {
         <Text>
           Saved routes, weather, photos, trails and OpenStreetMap tiles will need a connection to load again.
         </Text>
-        <Text color="textSecondary">Your sites, favorites, notes and settings stay.</Text>
+        <Text color="textSecondary">Favorites, notes and settings are kept.</Text>
         <Button label="Clear cache" variant="destructive" onPress={() => void clearCache()} />
         <Button label="Cancel" variant="tonal" onPress={closeSheet} />
       </Sheet>
