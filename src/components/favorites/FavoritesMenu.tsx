@@ -60,7 +60,7 @@ export function FavoritesMenu({ onImport }: { onImport(): void }) {
           <ListRow
             leading={<IconBadge icon={FileDown} />}
             title="Import a GPX file"
-            subtitle="A Pinyon backup, or waypoints from another app"
+            subtitle="From Pinyon or another map app"
             onPress={startImport}
           />
         </Card>

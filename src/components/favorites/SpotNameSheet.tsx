@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { ErrorMessage } from './ErrorMessage';
+import { SheetTextInput } from './SheetTextInput';
 import { useFieldProps } from './useFieldProps';
 
 interface SpotNameSheetProps {
@@ -75,7 +75,7 @@ export function SpotNameSheet({
         {children}
         <View style={styles.fieldGroup}>
           <Text variant="label">Name</Text>
-          <BottomSheetTextInput
+          <SheetTextInput
             {...fieldProps}
             aria-label="Name"
             autoCapitalize="words"
