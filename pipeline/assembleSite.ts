@@ -1,11 +1,10 @@
-import getTimeZone from '@photostructure/tz-lookup';
-
 import type { Site, SiteSource } from '../src/domain/site';
 import { getEvidenceType } from './classify/classifyFee';
 import { groupBy } from './collections';
 import { describeSite } from './describe/describeSite';
 import type { Enrichers } from './enrich/createEnrichers';
 import { chooseLandscape } from './enrich/landscape';
+import { getTimeZone } from './enrich/timeZone';
 import { generateName } from './names/nameSite';
 import type { Campsite } from './selectCampsites';
 import { isCurrent } from './sourceRecord';
@@ -58,7 +57,7 @@ export function assembleSite(
       areaName,
       isWaterside: Boolean(facts.waterBodyName ?? facts.waterside),
     }),
-    timeZone: getTimeZone(position.lat, position.lon),
+    timeZone: getTimeZone(position, campsite),
     climate: enrichers.estimateClimate(core),
     ...enrichers.findSupplies(position),
     feeEvidence: getEvidenceType(campsite.feeEvidence),

@@ -55,7 +55,8 @@ export type AccessSignal =
   | 'developedCampground'
   | 'nearRoad';
 
-export type SiteKind = 'horseCamp' | 'dispersed' | 'shelter' | 'campground' | 'recreationSite' | 'primitive';
+export type SiteKind =
+  'horseCamp' | 'dispersed' | 'shelter' | 'campground' | 'campingArea' | 'recreationSite' | 'primitive';
 
 /** An absent or `undefined` property means that the record does not say. */
 export interface StatedFacts {

@@ -16,6 +16,7 @@ const KIND_NOUNS: Record<SiteKind, string> = {
   dispersed: 'dispersed camping area',
   shelter: 'camping shelter',
   campground: 'campground',
+  campingArea: 'camping area',
   recreationSite: 'recreation site',
   primitive: 'primitive camp',
 };

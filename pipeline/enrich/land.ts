@@ -17,7 +17,7 @@ export interface Land {
 type LandTopology = Topology<Record<string, GeometryCollection<{ forest_name?: string }>>>;
 
 const AREA_NAME =
-  /^[A-Z][\w .'&-]+ (?:National (?:Forests?|Grasslands?|Park|Monument|Preserve|Recreation Area|Conservation Area|Wildlife Refuge|Scenic Area)|State (?:Forest|Park)|Provincial Park|Recreation Area|Management Unit)$/;
+  /^(?!USDA|USFS)[A-Z][\w .,'&-]+ (?:National (?:Forests?|Grasslands?|Park|Monument|Preserve|Recreation Area|Conservation Area|Wildlife Refuge|Scenic Area)|State (?:Forest|Park)|Provincial Park|Recreation Area|Management Unit)$/;
 
 function readLandLayer(sourceDirectory: string, fileName: string): (point: Coordinate) => string | undefined {
   const topology = JSON.parse(readFileSync(join(sourceDirectory, 'open', fileName), 'utf8')) as LandTopology;
@@ -57,9 +57,11 @@ export function createLandLocator(sourceDirectory: string): (position: Coordinat
     const boundaryLandType = findBlmLand(position) !== undefined ? 'BLM' : westernForest ? 'USFS' : 'other';
     const landType = place.find((record) => record.landType)?.landType ?? boundaryLandType;
     const forestNames = landType === 'USFS' ? [westernForest, findDistrictForest(position)] : [];
+    const getAreaNames = (isOsm: boolean) =>
+      place.filter(({ dataset }) => (dataset === 'osm') === isOsm).map(({ areaName }) => areaName);
     return {
       landType,
-      areaName: chooseAreaName([...place.map((record) => record.areaName), ...forestNames]),
+      areaName: chooseAreaName([...getAreaNames(false), ...forestNames, ...getAreaNames(true)]),
     };
   };
 }

@@ -17,7 +17,7 @@ function createOnlyPattern(means: string): RegExp {
 const BOAT_ONLY = createOnlyPattern(WATERCRAFT);
 const HIKE_ONLY = createOnlyPattern(FOOT);
 const BOAT_SITE =
-  /\b(?:boat|paddle|canoe|float|kayak)(?:-in\b(?! (?:and|or) drive)| in (?:camp|site|only|or hike))|\b(?:canoe|kayak|float|boat|watercraft|paddlers?'?|water trail|marine access|marine) (?:camp ?sites?|camp\b|campground|site\b)|\briver access camp|(?<!\/)\bboat access (?:camp|site)/i;
+  /\b(?:boat|paddle|canoe|float|kayak)(?:-in\b(?! (?:and|or) drive)| in (?:camp|site|only|or hike))|(?<!\/)\b(?:canoe|kayak|float|boat|watercraft|paddlers?'?|water trail|marine access|marine) (?:camp ?sites?|camp\b|campground|site\b)|\briver access camp|(?<!\/)\bboat access (?:camp|site)/i;
 const HIKE_SITE =
   /\b(?:hike|backpack|bike)-in\b|\bhike in (?:only|camp|site)|\bhiker[ -/]biker\b|\bbackpack(?:ing|ers?'?)? (?:camp|site)/i;
 const BOAT_MENTION =

@@ -70,6 +70,7 @@ const KIND_BY_NAME: [RegExp, SiteKind][] = [
   [/\bdispersed\b/i, 'dispersed'],
   [/\b(?:lean-to|shelter)$/i, 'shelter'],
   [/\bcampground\b/i, 'campground'],
+  [/\bcamping area\b/i, 'campingArea'],
 ];
 
 /** Current agency records outrank OpenStreetMap, which outranks the 2016 pages. */

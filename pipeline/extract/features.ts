@@ -69,7 +69,7 @@ const ROAD_CONDITIONS = {
 
 const NOTICES = {
   firstCome: /\bfirst[ -]come\b/i,
-  reservationRequired: /(?<!no )\breservations? (?:is |are )?required/i,
+  reservationRequired: /(?<!\bno\b.*)\breservations? (?:is |are )?required/i,
   packOut:
     /\bpack[ -](?:it[ -])?(?:in\b.{0,12}pack|out\b)|\bno (?:garbage|trash) (?:service|collection|pick|facilit|can|recept)|\b(?:garbage|trash) (?:services?|collection) (?:is |are )?not/i,
   bears:

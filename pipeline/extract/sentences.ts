@@ -39,7 +39,9 @@ function detectInSentence(sentence: string, pattern: RegExp): boolean | undefine
       ? undefined
       : false;
   }
-  return isQualified || NEGATION.test(prefix) || /^[^,]{0,25}\b(?:not|no)\b/i.test(suffix) ? undefined : true;
+  return isQualified || NEGATION.test(prefix) || /^(?:(?!\bbut\b)[^,]){0,25}\b(?:not|no)\b/i.test(suffix)
+    ? undefined
+    : true;
 }
 
 /** Returns whether `text` says that the site has the feature, or undefined when it is silent, unclear or inconsistent. */

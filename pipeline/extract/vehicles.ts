@@ -27,7 +27,7 @@ const WARNING = new RegExp(
 const BIG_RIG_WELCOME =
   /\b(?:accommodat\w+|suitable for|room for|enough for|accessible (?:to|for|by)|fits?) (?:\w+,? ){0,3}(?:large|larger|big|any size|all sizes? of) (?:camp |travel )?(?:RV'?s?|rigs?|motor ?homes?|trailers)|\bbig[ -]rig friendly|\bRV'?s? of (?:any|all) (?:size|length)/i;
 const VEHICLE_CAMPING =
-  /\b(?:RV'?s?|motor ?homes?|(?<!boat )trailers?|truck campers?|car camping|drive-(?:in|up)|pull[ -]?(?:through|thru)s?|vehicle (?:pads?|units?|sites?|access)|2WD|2 ?wheel drive|two.wheel drive)\b/i;
+  /\b(?:RV'?s?|big rigs?|motor ?homes?|(?<!boat )trailers?|truck campers?|car camping|drive-(?:in|up)|pull[ -]?(?:through|thru)s?|vehicle (?:pads?|units?|sites?|access)|2WD|2 ?wheel drive|two.wheel drive)\b/i;
 
 export function isPlausibleLength(lengthFt: number): boolean {
   return lengthFt >= PLAUSIBLE_LENGTH_FT.min && lengthFt <= PLAUSIBLE_LENGTH_FT.max;

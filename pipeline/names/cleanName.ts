@@ -1,8 +1,8 @@
 export const CAMP_NAME = /\bcamp(?:ground|site|ing)?s?\b|\bdispersed\b/i;
 
-const ACRONYM = /^(?:ATV|BLM|CCC|OHV|ORV|RV|KCL|PCT|WMA|USFS|II|III|IV)$/i;
+const ACRONYM = /^(?:ATV|BLM|CCC|OHV|ORV|RV|KCL|PCT|WMA|USFS|KHTA|BCMT|II|III|IV)$/i;
 /** In a mixed-case name, a short upper-case word is an initialism unless it is one of these. */
-const SHOUTED_WORD = /^(?:.{5,}|BIG|LAKE|CAMP|AREA|SITE|FREE|EAST|WEST)$/;
+const SHOUTED_WORD = /^(?:.{4,}|BIG|OLD|RED|ELK)$/;
 const MINOR_WORDS = new Set([
   'a',
   'and',
@@ -25,7 +25,7 @@ const MINOR_WORDS = new Set([
 /** Abbreviations, recurring misspellings and inverted word order. */
 const REWRITES: [RegExp, string][] = [
   [/^(Campground|Horse Camp): (.+)/, '$2 $1'],
-  [/^(.+) Campground, (Upper and Lower)$/, '$2 $1 Campground'],
+  [/^(.+), (Upper and Lower)$/i, '$2 $1'],
   [/ - (?=Recreation Site$)/i, ' '],
   [/^Primitive campsites at (.+)/i, '$1'],
   [/^(.+) - (Upper|Lower)$/, '$2 $1'],
@@ -40,7 +40,10 @@ const REWRITES: [RegExp, string][] = [
   [/\bRecreationSite\b/, 'Recreation Site'],
   [/\b(Mt|Mr|St)\.(?=\w)/g, '$1. '],
   [/ ?& ?/g, ' & '],
-  [/ -- /g, ' - '],
+  [/ --? ?|- /g, ' - '],
+  [/ \/ ?|\/ /g, ' / '],
+  [/, (?=Campground)/, ' '],
+  [/(?<=\w)#/, ' #'],
   [/(?<=Lakes? )NE$/i, 'Northeast'],
   [/(?<=Lake )E$/, 'East'],
   [/(?<=Lake )W$/, 'West'],
@@ -72,15 +75,15 @@ const ANNOTATION =
 const SECONDARY_USE =
   /(?<=camp\w*|camping area),? ?(?:and|&|\/) ?(?:picnic|day.use|trailhead|boat|river access|wildlife|backcountry|recreation).*/i;
 const INVENTORY_CODE =
-  /\b[A-Z]{1,3}\d+[A-Z]?-User Created|^[A-Z]\d+(?:\.\d+)? ?[LRI]$|\b(?:river )?mile(?:post)? \d+(?:\.\d+)?\b|\b\d{3,}-\d+\b|^\d+\.\d+ miles?\b|^km \d+/gi;
+  /\b[A-Z]{1,3}\d+[A-Z]?-User Created|^[A-Z]\d+(?:\.\d+)? ?[LRI]$|\b(?:river )?mile(?:post)? \d+(?:\.\d+)?\b|\b\d{3,}-\d+\b|\b[A-Z]{2} \d+-\d+$|^\d+\.\d+ miles?\b|^\d+ mile$|^km \d+/gi;
 /** A trailing pitch number or letter, also before a final "Campsite": `Elk Flat 3`, `Elk Flat #3 Campsite`, `Elk Flat 3 B`. */
 const PITCH_NUMBER =
-  /(?<!\b(?:road|rd|route|highway|hwy|FR|FS|FSR|trail|lock|dam))(?:\s*[-,]?\s*(?:\bsite\s*)?(?:#\s*|\bno\.? ?|\b)(?:[A-Z]{0,2}-?\d{1,3}[A-Za-z]?|(?<=\s)[A-H])(?:\s*(?:[-&,/]|and)\s*#?\d+)*)+(?=(?:\s+(?:campsites?|camp|site))?$)/i;
+  /(?<!\b(?:road|rd|route|highway|hwy|FR|FS|FSR|trail|lock|dam) ?\d*)(?:\s*[-,]?\s*(?:\bsite\s*)?(?:#\s*|\bno\.? ?|\b)(?:[A-Z]{0,2}-?\d{1,3}[A-Za-z]?|(?<=\s)[A-H])(?:\s*(?:[-&,/]|and)\s*#?\d+)*)+(?=(?:\s+(?:campsites?|camp|site))?$)/i;
 
 const GENERIC_WORD =
   /\b(?:camp(?:ground|site|ing|s)?s?|sites?|areas?|recreation(?:al)?|dispersed|primitive|rustic|designated|undeveloped|informal|back ?country|free|forest service|national forest|usfs|blm|overnight|spots?|the|and|of|at)\b/g;
 const DESCRIPTIVE_NAME =
-  /^(?:(?:ada|single|double|tent|rv|car|small|large|nice|good|great|flat|open|wild|public|private|walk|hike|boat|in|up|canoe|river|upland|shoreline|roadside|stealth|possible|established|unofficial|unnamed|overflow|only|for|with|no|fee|parking|use|remote|wilderness|boondocking|land|lean|to|yellow|post|hiker|stock|backpack|landing|ga|[a-z]|[a-z]{0,2}\d+[a-z]?)(?: |$))*$|pack out|^no /;
+  /^(?:(?:ada|single|double|tent|rv|car|small|large|nice|good|great|flat|open|wild|public|private|walk|hike|boat|in|up|canoe|river|upland|shoreline|roadside|stealth|possible|established|unofficial|unnamed|overflow|only|for|with|no|fee|parking|use|remote|wilderness|boondocking|land|lean|to|yellow|post|hiker|stock|backpack|landing|ramp|bls|[a-z]{1,2}|[a-z]{0,2}\d+[a-z]?)(?: |$))*$|pack out|^no /;
 
 function capitalizeWord(word: string, offset: number, isUpperCaseName: boolean): string {
   if (ACRONYM.test(word)) return word.toUpperCase();

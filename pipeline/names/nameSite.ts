@@ -45,8 +45,9 @@ export function getPlaceName(place: Place): string | null {
     return /\b(?:campground|camp$|(?:camp)?site|recreation)/i.test(name) ? name : `${name} Recreation Site`;
   const hasSeveralPitches =
     new Set(place.filter(({ dataset }) => dataset === record.dataset).map(({ key }) => key)).size > 1;
-  if (hasSeveralPitches) return removePitchNumber(name).replace(/\b(Campsite|Site)$/, '$1s');
-  return record.dataset === 'blmPoints' ? removePitchNumber(name) : name;
+  if (hasSeveralPitches) return removePitchNumber(name).replace(/(?<!\d )\b(Campsite|Site)$/, '$1s');
+  // Other numbers stay: they tell apart sites that are miles from each other.
+  return record.dataset === 'blmPoints' || /\b1$/.test(name) ? removePitchNumber(name) : name;
 }
 
 /** Returns a phrase such as "northwest of Moab". */

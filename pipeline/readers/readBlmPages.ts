@@ -20,6 +20,7 @@ const rowSchema = z.object({
 });
 
 const STATE_CODES = new Map(Object.entries(STATE_NAMES).map(([code, name]) => [name, code]));
+const STATE_SUFFIX = new RegExp(` -(?: (?:${[...STATE_CODES.keys()].join('|')}))?$`);
 
 export function readBlmPages(sourceDirectory: string): SourceRecord[] {
   return readJsonLines(join(sourceDirectory, 'federal/blm_web_pages.jsonl'), rowSchema).map((row) => ({
@@ -28,7 +29,7 @@ export function readBlmPages(sourceDirectory: string): SourceRecord[] {
     publisher: 'Bureau of Land Management',
     capturedOn: '2026-12-13',
     url: row.url,
-    name: row.name.replace(new RegExp(` -( ${row.state})?$`), '').replace(/\|.*/, ''),
+    name: row.name.replace(STATE_SUFFIX, '').replace(/\|.*/, ''),
     position: toPosition(row.lat, row.lng),
     state: STATE_CODES.get(row.state ?? ''),
     landType: 'BLM',

@@ -33,6 +33,8 @@ const rowSchema = z.object({
 });
 type Row = z.infer<typeof rowSchema>;
 
+/** A roadless record with more campsites than this covers a whole river or trail. */
+const MAX_ROADLESS_CAMPSITE_COUNT = 30;
 const ENTRANCE_FEE = /\b(?:entrance|entry) (?:fee|pass)/i;
 
 function getFeeNotes(row: Row): string {
@@ -68,6 +70,10 @@ export function readNpsCampgrounds(sourceDirectory: string): SourceRecord[] {
       isNationalParkUnit: true,
       isCampsite: true,
       feeFlag: getFeeFlag(row, entranceFeeParks),
+      exclusion:
+        roads === 'No Roads' && (row.campsites.totalSites ?? 0) > MAX_ROADLESS_CAMPSITE_COUNT
+          ? 'whole area or route'
+          : undefined,
       accessSignals: selectKeys<AccessSignal>({
         backcountry: roads === 'No Roads',
         highClearance: roads.includes('High clearance'),
