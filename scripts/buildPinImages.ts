@@ -84,7 +84,7 @@ for (const [scheme, colors] of Object.entries({ light: lightPalette, dark: darkP
   for (const [name, { size, elements }] of Object.entries(drawMarkers(colors))) {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-size / 2} ${-size / 2} ${size} ${size}">
       <filter id="shadow" x="-50%" y="-50%" width="200%" height="200%">
-        <feDropShadow dy="1.5" stdDeviation="1.8" flood-color="${colors.scrim}" flood-opacity="0.3"/>
+        <feDropShadow dx="0" dy="1.5" stdDeviation="1.8" flood-color="${colors.scrim}" flood-opacity="0.3"/>
       </filter>${elements}</svg>`;
     for (const [scale, suffix] of Object.entries(SCALE_SUFFIXES)) {
       const image = new Resvg(svg, {

@@ -118,7 +118,6 @@ export function PreviewMap({ ref, ...props }: MapViewProps) {
             towns={basemap.towns}
             viewport={view.viewport}
             markers={markers}
-            position={position}
             areaCenter={areaCenter}
             color={look.labelColor}
             backgroundColor="transparent"

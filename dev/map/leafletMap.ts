@@ -64,7 +64,11 @@ export function addPressListeners(
   const cancelHold = () => window.clearTimeout(holdTimer);
   map.on('mousedown', ({ latlng, originalEvent }) => {
     wasHeld = false;
-    if (originalEvent.button !== 0) return;
+    if (originalEvent.button !== 0) {
+      // react-native-web ignores the press of a secondary button and then warns about its release.
+      window.addEventListener('mouseup', (event) => event.stopPropagation(), { capture: true, once: true });
+      return;
+    }
     holdTimer = window.setTimeout(() => {
       wasHeld = true;
       onLongPress(toCoordinate(latlng));

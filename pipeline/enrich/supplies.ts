@@ -23,13 +23,13 @@ const MAX_NAME_LENGTH = 40;
 const PUBLIC_ACCESS_VALUES = ['yes', 'permissive', 'designated', 'unknown'];
 /** Names of facilities that are closed, or open only to members or military personnel. */
 const RESTRICTED_NAME =
-  /\b(closed|private|members|famcamp|military|air force|afb|naval|haulers|elks)\b|thousand trails/i;
+  /\b(closed|private|members|fam ?camp|military|air force|afb|naval|haulers|elks)\b|thousand trails/i;
 /** `amenity=water_point` is also used for springs, stock tanks and boat docks. Only these names describe a fill. */
 const WATER_FILL_NAME =
   /\b(potable|drinking|fill(ing)?|bulk|free water|water (station|company|co)|visitor center|rv)\b|^water$/i;
 const NON_POTABLE_NAME = /\b(non-?\s?potable|not potable|boil)\b/i;
 /** These supply or pump out boats. */
-const MARINA_NAME = /\b(marina|yacht|boat|safe harbor)\b/i;
+const MARINA_NAME = /\b(marina|yacht|moorage|shipyard|boat|safe harbor)\b/i;
 /** Words that only restate the kind of supply. */
 const GENERIC_WORDS =
   /\b(rv|trailer|free|public|campground|sanitary|sanitation|sanidump|sewage|toilet|waste|disposal|dump(ing|station)?|potable|drinking|water|fill(ing)?|taps?|service|station|area)\b|\W/gi;

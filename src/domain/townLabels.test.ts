@@ -21,8 +21,14 @@ it.each([
   expect(selectNames([MOAB, SPANISH_VALLEY], { ...CAMERA, zoom })).toEqual(expectedNames);
 });
 
-it('omits a label that a marker would cover', () => {
-  expect(selectNames([MOAB], CAMERA, [{ lat: 38.55, lon: -109.55 }])).toEqual([]);
+it.each([
+  ['north of', 38.64, [{ isNameAbove: false }]],
+  ['south of', 38.5, [{ isNameAbove: true }]],
+  ['on', 38.573, []],
+])('keeps the name clear of a marker %s the town', (_, lat, expectedLabels) => {
+  expect(selectTownLabels([MOAB], buildViewport(CAMERA), [{ lat, lon: -109.55 }])).toMatchObject(
+    expectedLabels,
+  );
 });
 
 it('labels both sides of 180° and detects collisions across it', () => {

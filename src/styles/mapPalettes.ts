@@ -3,6 +3,7 @@ import type { ColorScheme } from './theme';
 /** The colors of the map that the app's palette lacks. */
 export interface MapPalette {
   countryBoundary: string;
+  river: string;
   park: string;
   road: string;
   highway: string;
@@ -17,6 +18,7 @@ export const mapPalettes: Record<ColorScheme, MapPalette> = {
   light: {
     ...overlayColors,
     countryBoundary: '#A39A7E',
+    river: '#B2D6DE',
     park: '#DCE3C6',
     road: '#FFFFFF',
     highway: '#F3D9A4',
@@ -24,6 +26,7 @@ export const mapPalettes: Record<ColorScheme, MapPalette> = {
   dark: {
     ...overlayColors,
     countryBoundary: '#54686E',
+    river: '#173E4D',
     park: '#13221D',
     road: '#283438',
     highway: '#4A4836',

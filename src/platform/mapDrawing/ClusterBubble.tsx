@@ -12,7 +12,13 @@ function getDiameter(count: number): number {
   return 2 * Math.round(14 + 3.2 * Math.log10(count));
 }
 
-export function ClusterBubble({ count }: { count: number }) {
+export interface ClusterBubbleProps {
+  count: number;
+  /** Separates the bubble from tiles whose colors do not follow the theme. */
+  hasBorder: boolean;
+}
+
+export function ClusterBubble({ count, hasBorder }: ClusterBubbleProps) {
   const styles = useStyles();
   const diameter = getDiameter(count);
   const haloDiameter = diameter + 2 * HALO_WIDTH;
@@ -20,7 +26,7 @@ export function ClusterBubble({ count }: { count: number }) {
     <View style={styles.touchTarget}>
       <View style={[styles.content, { width: haloDiameter, height: haloDiameter }]}>
         <View style={styles.halo} />
-        <View style={[styles.bubble, { width: diameter, height: diameter }]}>
+        <View style={[styles.bubble, hasBorder && styles.border, { width: diameter, height: diameter }]}>
           <Text allowFontScaling={false} numberOfLines={1} style={styles.count}>
             {count}
           </Text>
@@ -38,6 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     content: centered,
     halo: { ...StyleSheet.absoluteFill, ...disc, opacity: 0.26 },
     bubble: { ...centered, ...disc },
+    border: { borderWidth: 1.5, borderColor: colors.onPrimary },
     count: { ...typography.secondary, fontWeight: '700', color: colors.onPrimary },
   };
 });

@@ -13,6 +13,7 @@ const buildMarkers = (count = 12) => [
 const createLayer = (overrides = {}) => (
   <MarkerLayer
     host={markerHost}
+    mapType="roadmap"
     markers={buildMarkers()}
     selectedId={null}
     position={{ lat: 38, lon: -109, accuracyM: 10 }}

@@ -4,7 +4,7 @@ import type { Coordinate } from '../../domain/geo';
 import type { PinMarker } from '../../domain/mapModel';
 import { useTheme } from '../../styles/theme';
 import type { MapViewProps } from '../mapView';
-import { ClusterBubble } from './ClusterBubble';
+import { ClusterBubble, type ClusterBubbleProps } from './ClusterBubble';
 import { MARKER_Z_INDEXES, type MarkerHost } from './markerHost';
 import { MARKER_IMAGES } from './markerImages';
 import { MARKER_SIZE, SELECTED_MARKER_SIZE } from './markerSizes';
@@ -29,20 +29,21 @@ const Cluster = memo(function Cluster({
   host,
   markerKey,
   count,
+  hasBorder,
   onPress,
   ...coordinate
-}: PressableProps & { count: number }) {
+}: PressableProps & ClusterBubbleProps) {
   const { scheme } = useTheme();
   return (
     <host.ViewMarker
-      key={`${scheme}:${count}`}
+      key={`${scheme}:${count}:${hasBorder}`}
       {...coordinate}
       anchorY={0.5}
       zIndex={MARKER_Z_INDEXES.cluster}
       label={`Cluster of ${count} sites`}
       onPress={() => onPress(markerKey)}
     >
-      <ClusterBubble count={count} />
+      <ClusterBubble count={count} hasBorder={hasBorder} />
     </host.ViewMarker>
   );
 });
@@ -82,12 +83,13 @@ const Point = memo(function Point({
 
 type MarkerLayerProps = Pick<
   MapViewProps,
-  'markers' | 'selectedId' | 'position' | 'areaCenter' | 'onMarkerPress'
+  'mapType' | 'markers' | 'selectedId' | 'position' | 'areaCenter' | 'onMarkerPress'
 > & { host: MarkerHost };
 
 /** Draws the clusters, the pins, the position and the chosen area. Only a marker whose values changed renders again. */
 export function MarkerLayer({
   host,
+  mapType,
   markers,
   selectedId,
   position,
@@ -116,7 +118,7 @@ export function MarkerLayer({
       {sortedMarkers.map((marker) => {
         const props = { host, markerKey: marker.key, lat: marker.lat, lon: marker.lon, onPress: handlePress };
         return marker.kind === 'cluster' ? (
-          <Cluster key={marker.key} {...props} count={marker.count} />
+          <Cluster key={marker.key} {...props} count={marker.count} hasBorder={mapType !== 'roadmap'} />
         ) : (
           <Pin
             key={marker.key}

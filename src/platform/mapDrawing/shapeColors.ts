@@ -17,7 +17,7 @@ export function getShapeColors({ scheme, colors }: Theme): ShapeColors {
   return {
     land: colors.mapLand,
     lake: colors.mapWater,
-    river: colors.mapWater,
+    river: mapPalettes[scheme].river,
     stateLine: colors.mapBoundary,
     countryLine: mapPalettes[scheme].countryBoundary,
   };

@@ -126,7 +126,6 @@ export function PhoneMap(props: MapViewProps) {
               towns={basemap.towns}
               viewport={viewport}
               markers={markers}
-              position={position}
               areaCenter={areaCenter}
               color={colors.textSecondary}
               backgroundColor={colors.mapLand}
@@ -145,6 +144,7 @@ export function PhoneMap(props: MapViewProps) {
         )}
         <MarkerLayer
           host={phoneMarkerHost}
+          mapType={mapType}
           markers={markers}
           selectedId={props.selectedId}
           position={position}
