@@ -48,6 +48,7 @@ export type AccessSignal =
   | 'mentionsBoatAccess'
   | 'mentionsHikeAccess'
   | 'islandName'
+  | 'shoreName'
   | 'walkIn'
   | 'highClearance'
   | 'vehicleFacts'

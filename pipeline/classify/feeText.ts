@@ -1,3 +1,4 @@
+import { anyOf } from '../anyOf';
 import { hasSentence, splitSentences } from '../extract/sentences';
 
 const PRICE =
@@ -8,8 +9,14 @@ const FREE_STATEMENT =
 /** "No fee" that covers only day use, a trail or a road says nothing about the night. */
 const NON_CAMPING_FREE_STATEMENT =
   /\bno day(?:[ -]use)? fees?|\b(?:no fees?|none|no charge|free) (?:is |are )?(?:required )?(?:for|to) (?:day[ -]use|driving|rid\w+|use the)(?! (?:or|and) camping)|^day[ -]use(?! and)[^.]*\b(?:no charge|no fees?|free)/gi;
-const UNRELATED_FEE_SENTENCE =
-  /\bcommercial\b|for fee and permit information|donation|hunting licenses|fees are involved in traveling|map for fee/i;
+const UNRELATED_FEE_SENTENCE = anyOf(
+  /\bcommercial\b/,
+  /for fee and permit information/,
+  /donation/,
+  /hunting licenses/,
+  /fees are involved in traveling/,
+  /map for fee/,
+);
 const CHARGE_WORD =
   /\b(?:fees?|pass(?:es)?|pay(?:ment)?|paid|rates?|pric(?:e|es|ing)|charge[ds]?|refunds?|discounts?|sno-park)\b/i;
 const SEASONAL_CONDITION =
@@ -30,12 +37,29 @@ export function classifyFeeText(feeText: string): 'free' | 'charged' | undefined
   return SEASONAL_CONDITION.test(relevantText) ? 'charged' : 'free';
 }
 
-const PROSE_CHARGE =
-  /\b(?:adventure|forest|recreation|discover|boater|parking|annual|day) pass(?:es)?\b.{0,40}\b(?:required|needed)|\brequires? an? [\w ]{0,25} pass\b|\bfee (?:season|site|campground|station|tube|envelope)|\bfees? (?:(?:is|are|will be) )?(?:now |still )?(?:charged|collected|required|appl(?:y|ies)|payable)|\b(?:a|nightly|camping|overnight|user|entrance|entry) fees?\b|\bwith fees\b|\bpay (?:station|site|campground)|\bself[ -]pay/i;
-const PROSE_CHARGE_EXCEPTION =
-  /\b(?:no|non|not|without|free)\b.{0,35}\b(?:fees?|pass)\b|\bfee[ -]free|\b(?:fines?|penalty|punish\w+|firewood|donations?|commercial|fishing regulations|licen[cs]es?|ferry|located nearby)\b/i;
-const PROSE_FREE =
-  /^no fees?$|\b(?:this is an?|this|is an?) (?:\w+,? )?non?[ -]fee\b|\bfee[ -]free (?:campground|campsite|site)|\bthere (?:is|are) no (?:camping |use )?(?:fees?|charge) (?:to camp|for camping|to use this|for this|at this)|\bno fees? for (?:camping|staying)|\bcamping is free\b/i;
+const PROSE_CHARGE = anyOf(
+  /\b(?:adventure|forest|recreation|discover|boater|parking|annual|day) pass(?:es)?\b.{0,40}\b(?:required|needed)/,
+  /\brequires? an? [\w ]{0,25} pass\b/,
+  /\bfee (?:season|site|campground|station|tube|envelope)/,
+  /\bfees? (?:(?:is|are|will be) )?(?:now |still )?(?:charged|collected|required|appl(?:y|ies)|payable)/,
+  /\b(?:a|nightly|camping|overnight|user|entrance|entry) fees?\b/,
+  /\bwith fees\b/,
+  /\bpay (?:station|site|campground)/,
+  /\bself[ -]pay/,
+);
+const PROSE_CHARGE_EXCEPTION = anyOf(
+  /\b(?:no|non|not|without|free)\b.{0,35}\b(?:fees?|pass)\b/,
+  /\bfee[ -]free/,
+  /\b(?:fines?|penalty|punish\w+|firewood|donations?|commercial|fishing regulations|licen[cs]es?|ferry|located nearby)\b/,
+);
+const PROSE_FREE = anyOf(
+  /^no fees?$/,
+  /\b(?:this is an?|this|is an?) (?:\w+,? )?non?[ -]fee\b/,
+  /\bfee[ -]free (?:campground|campsite|site)/,
+  /\bthere (?:is|are) no (?:camping |use )?(?:fees?|charge) (?:to camp|for camping|to use this|for this|at this)/,
+  /\bno fees? for (?:camping|staying)/,
+  /\bcamping is free\b/,
+);
 
 /** Classifies descriptive text, in which only an unambiguous sentence about the site's own fee counts. */
 export function classifyFeeProse(prose: string): 'free' | 'charged' | undefined {

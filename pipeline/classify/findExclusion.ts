@@ -1,3 +1,4 @@
+import { anyOf } from '../anyOf';
 import { selectMatchingKeys } from '../collections';
 import { hasAffirmation, hasSentence } from '../extract/sentences';
 import { CAMP_NAME } from '../names/cleanName';
@@ -19,8 +20,11 @@ const EXCLUDED_NAMES = {
     /\b(?:scouts?|youth|YMCA|4-H|bible|church camp|private|members|employee|staff|host ?site|outfitters?|administrative|volunteers?)\b/i,
   'not a campsite':
     /\b(?:rest (?:area|stop)|casino|walmart|truck stop|travel (?:center|plaza)|homeless|encampment$|dump station|mobile home|cabela|RV sales|parts &|coffee|retreat$|test site|info site|unloading area)/i,
-  'whole area or route':
-    /\b(?:district|byway|backway|field office|WSA|corridor|system|scenic river|state (?:park|forest))$|^plan your visit|\b(?:wilderness|wilderness (?:study )?area|national (?:forest|monument|grassland))$/i,
+  'whole area or route': anyOf(
+    /\b(?:district|byway|backway|field office|WSA|corridor|system|scenic river|state (?:park|forest))$/,
+    /^plan your visit/,
+    /\b(?:wilderness|wilderness (?:study )?area|national (?:forest|monument|grassland))$/,
+  ),
 } satisfies Partial<Record<ExclusionReason, RegExp>>;
 
 /** These apply to a name that does not also mention camping: "Cabin Creek" and "Elk Picnic Area and Campground" stay. */
@@ -30,18 +34,40 @@ const EXCLUDED_NON_CAMP_NAMES = {
     /\b(?:cabins?|lookout(?: tower)?|guard station|hut|yurt|lodge|chalet)(?: rental| recreation site)?$/i,
 } satisfies Partial<Record<ExclusionReason, RegExp>>;
 
-const CLOSURE =
-  /\b(?:campground|campsite|camp|site|area|facility) (?:is|are|has been|will (?:be|remain)|remains) (?:\w+ly |now )?closed\b|\b(?:temporarily|permanently|currently) closed|\bclosed (?:due to|until further|indefinitely|to all camping|to camping$|for (?:the )?(?:20\d\d|renovation|repair|construction))|^\W*closed\W*$|\bno longer (?:a campground|open|exists|accessible)|\bmight be closed/i;
+const CLOSURE = anyOf(
+  /\b(?:campground|campsite|camp|site|area|facility) (?:is|are|has been|will (?:be|remain)|remains) (?:\w+ly |now )?closed\b/,
+  /\b(?:temporarily|permanently|currently) closed/,
+  /\bclosed (?:due to|until further|indefinitely|to all camping|to camping$|for (?:the )?(?:20\d\d|renovation|repair|construction))/,
+  /^\W*closed\W*$/,
+  /\bno longer (?:a campground|open|exists|accessible)/,
+  /\bmight be closed/,
+);
 const PARTIAL_OR_SEASONAL_CLOSURE =
   /\b(?:winter|snow|season(?:al|ally)?|each year|annually|every year|if|when|may be|motor\w*|vehicles|ATVs?|OHVs?|shooting|hunting|fishing|dump station|toilets?|restrooms?|office|caves?|loop|boat (?:ramp|launch)|water system|(?:from|between) \w+ \d|(?:nov|dec|oct)\w*)\b/i;
-const CAMPING_BAN =
-  /\bday[ -]use (?:area |site )?only|\bonly (?:for )?day[ -]use|\b(?:is|as) a (?:\w+ )?day[ -]use (?:site|area|facility)|\bno (?:overnight )?camping(?: (?:is )?(?:allowed|permitted|available))?(?: (?:here|at this \w+))?\W*$|(?<!car |RV |horse )\b(?:overnight )?camping is (?:not (?:allowed|permitted)|prohibited)(?: (?:here|at this \w+))?\W*$|\bno overnight (?:use|stays?)\W*$/i;
-const PARTIAL_CAMPING_BAN =
-  /\b(?:there is (?:also )?a day|one|two|\d+) (?:\w+ )?(?:sites?|units?|tables?)\b|\bthere is (?:also )?a day|\b(?:also|beach|shelter|pavilion|boat launch|campground and|miles?)\b/i;
-const GROUP_ONLY =
-  /\bgroups? (?:use |camping )?only|\bmembers only|\bthis (?:is a )?group (?:camp|site)|^group camp ?site$/i;
-const CAMPSITE_DESCRIPTION =
-  /\b(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|several) (?:[\w-]+ ){0,2}camp(?:ing )? ?(?:sites?|units)\b|\b(?:this|the) (?:[\w-]+ ){0,2}campground (?:is|has|offers)|\bcampsites (?:are|with|have)\b/i;
+const CAMPING_BAN = anyOf(
+  /\bday[ -]use (?:area |site )?only/,
+  /\bonly (?:for )?day[ -]use/,
+  /\b(?:is|as) a (?:\w+ )?day[ -]use (?:site|area|facility)/,
+  /\bno (?:overnight )?camping(?: (?:is )?(?:allowed|permitted|available))?(?: (?:here|at this \w+))?\W*$/,
+  /(?<!car |RV |horse )\b(?:overnight )?camping is (?:not (?:allowed|permitted)|prohibited)(?: (?:here|at this \w+))?\W*$/,
+  /\bno overnight (?:use|stays?)\W*$/,
+);
+const PARTIAL_CAMPING_BAN = anyOf(
+  /\b(?:there is (?:also )?a day|one|two|\d+) (?:\w+ )?(?:sites?|units?|tables?)\b/,
+  /\bthere is (?:also )?a day/,
+  /\b(?:also|beach|shelter|pavilion|boat launch|campground and|miles?)\b/,
+);
+const GROUP_ONLY = anyOf(
+  /\bgroups? (?:use |camping )?only/,
+  /\bmembers only/,
+  /\bthis (?:is a )?group (?:camp|site)/,
+  /^group camp ?site$/,
+);
+const CAMPSITE_DESCRIPTION = anyOf(
+  /\b(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|several) (?:[\w-]+ ){0,2}camp(?:ing )? ?(?:sites?|units)\b/,
+  /\b(?:this|the) (?:[\w-]+ ){0,2}campground (?:is|has|offers)/,
+  /\bcampsites (?:are|with|have)\b/,
+);
 const AREA_NAME =
   /\b(?:river|mountains|hills|trails?|corridor|monument|conservation area|management area|natural area|scenic area|desert|dunes|badlands|valley|canyon|peaks?|plateau|islands|ACEC|SRMA|OHV|vehicle area|environmental concern)\b(?! (?:recreation|rec) site)/i;
 

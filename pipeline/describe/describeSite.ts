@@ -2,7 +2,7 @@ import type { Site } from '../../src/domain/site';
 import type { PlaceFacts } from '../extract/extractFacts';
 import type { Notice, Terrain } from '../extract/features';
 import { describeTownDirection } from '../names/nameSite';
-import type { SiteKind } from '../sourceRecord';
+import type { AccessSignal, SiteKind } from '../sourceRecord';
 
 export type DescriptionInput = PlaceFacts &
   Pick<Site, 'landType' | 'nearestTown'> & { areaName: string | null };
@@ -10,6 +10,14 @@ export type DescriptionInput = PlaceFacts &
 const MAX_LISTED_TREES = 2;
 const MAX_LISTED_ACTIVITIES = 4;
 const SMALL_NUMBERS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
+
+const OFF_ROAD_SIGNALS: AccessSignal[] = [
+  'boatOnly',
+  'hikeOnly',
+  'backcountry',
+  'mentionsBoatAccess',
+  'mentionsHikeAccess',
+];
 
 const KIND_NOUNS: Record<SiteKind, string> = {
   horseCamp: 'horse camp',
@@ -109,6 +117,12 @@ function describeRoad({ accessMode, roadConditions }: DescriptionInput): string 
   return `The road in ${conditions && `is ${conditions}, and `}calls for a high-clearance vehicle.`;
 }
 
+function describeUncertainAccess({ accessSignals }: DescriptionInput): string | false {
+  if (OFF_ROAD_SIGNALS.some((signal) => accessSignals.has(signal)))
+    return 'You may not be able to drive all the way in.';
+  return accessSignals.has('nearRoad') && 'A forest road passes close by.';
+}
+
 function describeAccess(site: DescriptionInput): string {
   const { accessMode, accessSignals } = site;
   if (accessMode === 'boat') return 'You reach it by water.';
@@ -116,12 +130,8 @@ function describeAccess(site: DescriptionInput): string {
     return accessSignals.has('hikeOnly') ? 'You reach it on foot.' : "You can't drive to it.";
   return joinPhrases([
     describeRoad(site),
-    accessMode === null && accessSignals.has('nearRoad') && 'A forest road passes close by.',
-    accessSignals.has('walkIn')
-      ? 'Some or all sites are a walk from the parking.'
-      : accessMode === null &&
-        accessSignals.has('mentionsHikeAccess') &&
-        'Getting there may take some walking.',
+    accessMode === null && describeUncertainAccess(site),
+    accessSignals.has('walkIn') && 'Some or all sites are a walk from the parking.',
     site.hasTrailerWarning && "It's a poor fit for large RVs and trailers.",
     site.bigRig && "There's room for a big rig.",
   ]);

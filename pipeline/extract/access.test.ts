@@ -7,6 +7,10 @@ const directions = 'Take Pika Road north and turn left.';
 it.each<[RecordText, string | null]>([
   [{}, null],
   [{ directions }, 'drive'],
+  [{ directions: 'Paddle to the end of the canoe route.' }, 'boat'],
+  [{ directions: 'It is 2 miles from the gate or 3 from the dam.' }, null],
+  [{ directions, description: 'You need 4WD when wet.' }, 'drive'],
+  [{ directions, description: 'You need 4WD to ford the snowmelt.' }, 'highClearance'],
   [{ description: 'Fits small trailers.' }, 'drive'],
   [{ directions, description: 'You need a high-clearance truck.' }, 'highClearance'],
   [{ directions, description: "Suits 4 x4's." }, 'highClearance'],

@@ -1,4 +1,5 @@
 import type { AccessMode } from '../../src/domain/site';
+import { anyOf } from '../anyOf';
 import { selectKeys } from '../collections';
 import { getProse, joinText, type AccessSignal, type Place, type SourceRecord } from '../sourceRecord';
 import { hasAffirmation, hasSentence, splitSentences } from './sentences';
@@ -16,34 +17,77 @@ function createOnlyPattern(means: string): RegExp {
 
 const BOAT_ONLY = createOnlyPattern(WATERCRAFT);
 const HIKE_ONLY = createOnlyPattern(FOOT);
-const BOAT_SITE =
-  /\b(?:boat|paddle|canoe|float|kayak)(?:-in\b(?! (?:and|or) drive)| in (?:camp|site|only|or hike))|(?<!\/)\b(?:canoe|kayak|float|boat|watercraft|paddlers?'?|water trail|marine access|marine) (?:camp ?sites?|camp\b|campground|site\b)|\briver access camp|(?<!\/)\bboat access (?:camp|site)/i;
-const HIKE_SITE =
-  /\b(?:hike|backpack|bike)-in\b|\bhike in (?:only|camp|site)|\bhiker[ -/]biker\b|\bbackpack(?:ing|ers?'?)? (?:camp|site)/i;
-const BOAT_MENTION =
-  /\b(?:by|via) (?:boat|canoe|kayak|water|float ?plane|plane)\b|\b(?:boat|water|marine) access\b(?! (?:to|is|site|ramp))|\b(?:paddle|portage|float)\b.{0,30}\b(?:miles?|km|to the)\b|\b(?:by|passenger) ferry\b/i;
+const BOAT_SITE = anyOf(
+  /\b(?:boat|paddle|canoe|float|kayak)(?:-in\b(?! (?:and|or) drive)| in (?:camp|site|only|or hike))/,
+  /(?<!\/)\b(?:canoe|kayak|float|boat|watercraft|paddlers?'?|water trail|marine access|marine) (?:camp ?sites?|camp\b|campground|site\b)/,
+  /\briver access camp/,
+  /(?<!\/)\bboat access (?:camp|site)/,
+);
+const HIKE_SITE = anyOf(
+  /\b(?:hike|backpack|bike)-in\b/,
+  /\bhike in (?:only|camp|site)/,
+  /\bhiker[ -/]biker\b/,
+  /\bbackpack(?:ing|ers?'?)? (?:camp|site)/,
+);
+const BOAT_MENTION = anyOf(
+  /\b(?:by|via) (?:boat|canoe|kayak|water|float ?plane|plane)\b/,
+  /\b(?:boat|water|marine) access\b(?! (?:to|is|site|ramp))/,
+  /\b(?:paddle|portage|float)\b.{0,30}\b(?:miles?|km|to the)\b/,
+  /\b(?:by|passenger) ferry\b/,
+);
 const ISLAND_CAMPING = /\bcamp\w* (?:\w+ ){0,3}on (?:an|the) island\b/i;
-const HIKE_DIRECTIONS =
-  /\b(?:hike|walk|backpack)(?: in| up| down)?(?: [\w/#'-]+){0,12} [\d.]+[ -]?(?:miles?|km|kilomet)|\b[\d.]+ (?:miles?|km) (?:by|on) foot|\b[\d.]+[ -]?(?:miles?|km|kilomet\w+|hours?) (?:\w+ )?(?:hike|walk)\b/i;
-const HIKE_MENTION =
-  /\b(?:hike|hiking|walk|backpack|on foot|by foot)\b|\btrail ?head is on|\btrail\b.{0,50}\bleads (?:in)?to the (?:camp)?site|\b(?:follow|take|along|up|down|on) (?:the )?(?:[\w#.'-]+ ){0,4}trail\b(?! (?:creek|head|signs?|road|rd)\b|\))/i;
-const HIKE_PROSE =
-  /\bis an? [\d.]+[ -]mile hike|\b(?:campground|campsites?|site|lake) (?:is|are) (?:only )?(?:accessible|reached|accessed) by (?:\w+ )?(?:foot|hik|walk|trail)|\bmust (?:hike|walk)\b|\bwalk or \w+ in|\bback ?pack camp/i;
-const NO_ROAD =
-  /\bno (?:road|vehicle|motorized|vehicular) access|\bnot accessible by (?:car|vehicle|road)|^(?:this is )?(?:an? )?(?:\w+ )?back ?country (?:camp|site)/i;
-const ROADLESS_NAME =
-  /\b(?:shelters?|lean-tos?|tent ?site|trail camp(?:site)?|back ?pack(?:er)?)\b|(?<!& )\bback ?country\b|\bcampsite on \w+ is/i;
+const HIKE_DIRECTIONS = anyOf(
+  /\b(?:hike|walk|backpack)(?: in| up| down)?(?: [\w/#'-]+){0,12} [\d.]+[ -]?(?:miles?|km|kilomet)/,
+  /\b[\d.]+ (?:miles?|km) (?:by|on) foot/,
+  /\b[\d.]+[ -]?(?:miles?|km|kilomet\w+|hours?) (?:\w+ )?(?:hike|walk)\b/,
+);
+const HIKE_MENTION = anyOf(
+  /\b(?:hike|hiking|walk|backpack|on foot|by foot)\b/,
+  /\btrail ?head (?:is on|parking\b(?! area))/,
+  /\bno longer accessible by vehicle/,
+  /\btrail\b.{0,50}\bleads (?:in)?to the (?:camp)?site/,
+  /\b(?:follow|take|along|up|down|on) (?:the )?(?:[\w#.'-]+ ){0,4}trail\b(?! (?:creek|head|signs?|road|rd)\b|\))/,
+);
+const HIKE_PROSE = anyOf(
+  /\bis an? [\d.]+[ -]mile hike/,
+  /\b(?:campground|campsites?|site|lake) (?:is|are) (?:only )?(?:accessible|reached|accessed) by (?:\w+ )?(?:foot|hik|walk|trail)/,
+  /\bmust (?:hike|walk)\b/,
+  /\bwalk or \w+ in/,
+  /\bback ?pack camp/,
+);
+const NO_ROAD = anyOf(
+  /\bno (?:road|vehicle|motorized|vehicular) access/,
+  /\b(?:not|no longer) accessible by (?:car|vehicle|road)/,
+  /^(?:this is )?(?:an? )?(?:\w+ )?back ?country (?:camp|site)/,
+);
+const ROADLESS_NAME = anyOf(
+  /\b(?:shelters?|lean-tos?|tent ?site|trail camp(?:site)?|back ?pack(?:er)?)\b/,
+  /(?<!& )\bback ?country\b/,
+  /\bcampsite on \w+ is/,
+);
 const ISLAND_NAME = /\b(?:islands?|islet|key|rapids)\b/i;
+const SHORE_NAME = /\b(?:bay|cove|landing|harbou?r|BCMT)\b/i;
 const WALK_IN = /\bwalk-in\b|\bwalk in (?:camp|site|tent)|\bwalk from (?:the )?parking/i;
-const HIGH_CLEARANCE =
-  /\bhigh(?:er)?[ -](?:ground )?clearance|\b4 ?x ?4s?\b|\bhigh cent(?:re|er)|\b4[ -]?WD\b|\b(?:four|4)[ -]?wheel[ -]?drive|\bonly by off.highway vehicle/i;
+const HIGH_CLEARANCE = anyOf(
+  /\bhigh(?:er)?[ -](?:ground )?clearance/,
+  /\b4 ?x ?4s?\b/,
+  /\bhigh cent(?:re|er)/,
+  /\b4[ -]?WD\b/,
+  /\b(?:four|4)[ -]?wheel[ -]?drive/,
+  /\bonly by off.highway vehicle/,
+);
 const HIGH_CLEARANCE_EXCEPTION =
-  /\b(?:not (?:needed|required|necessary)|winter|wet|snow\w*|rain\w*|mud\w*|(?:beyond|past) (?:the (?:camp\w*|site)|this)|alternat\w+|trails|routes|opportunit\w+|enthusiasts?|explor\w+|popular|club|activities|2 ?WD (?:or|and)|no need|launch|4x4 (?:post|directional)|association|traveled by|takes off)\b/i;
-const LOW_CLEARANCE_WARNING =
-  /\bnot (?:recommended|suitable|advised) for (?:\w+ )?(?:low[ -]clearance|passenger (?:cars|vehicles)|sedans)|\b(?:low[ -]clearance vehicles|passenger cars) (?:are )?not (?:recommended|advised)/i;
+  /\b(?:not (?:needed|required|necessary)|winter|(?:when|if|in|after|during) (?:\w+ )?(?:wet|snow|rain|mud)\w*|(?:beyond|past) (?:the (?:camp\w*|site)|this)|alternat\w+|trails|routes|opportunit\w+|enthusiasts?|explor\w+|popular|club|activities|2 ?WD (?:or|and)|no need|launch|4x4 (?:post|directional)|association|traveled by|takes off|travell?ers?)\b/i;
+const LOW_CLEARANCE_WARNING = anyOf(
+  /\bnot (?:recommended|suitable|advised) for (?:\w+ )?(?:low[ -]clearance|passenger (?:cars|vehicles)|sedans)/,
+  /\b(?:low[ -]clearance vehicles|passenger cars) (?:are )?not (?:recommended|advised)/,
+);
 /** The sentence concerns only some of the campsites. */
 const MIXED_ACCESS = /\b(?:also|additional|some|drive-(?:in|to)|one of|two of)\b/i;
-const ROAD_DIRECTIONS = /\b(?:road|rd|highway|hwy|route|FSR|FR|drive|turn|interstate|[A-Z]{2}[ -]\d+)\b/i;
+const ROAD_DIRECTIONS =
+  /(?:\b|\d)(?:roads?|rd|highway|hwy|(?<!canoe )route|FSR?|FR|drive|turn|interstate|mainline)(?:\b|\d)/i;
+const ROUTE_NUMBER = /\b(?:I|[A-Z]{2})[ -]?\d+\b/;
+const PADDLING_DIRECTIONS = /^(?:paddle|canoe|boat) (?:on|to|from|across|north|south|east|west)\b/i;
 
 /** The sentence restricts a ramp, a trail or a stretch of shore, not the campsite. */
 const OTHER_DESTINATION =
@@ -66,9 +110,10 @@ export function detectAccessSignals(record: SourceRecord): AccessSignal[] {
   return [
     ...(record.accessSignals ?? []),
     ...selectKeys<AccessSignal>({
-      boatOnly: isStated(allText, BOAT_ONLY, BOAT_SITE),
+      boatOnly: isStated(allText, BOAT_ONLY, BOAT_SITE) || PADDLING_DIRECTIONS.test(directions),
       hikeOnly: isStated(allText, HIKE_ONLY, HIKE_SITE) || isStated(directions, HIKE_DIRECTIONS),
       backcountry: isStated(allText, NO_ROAD) || ROADLESS_NAME.test(name),
+      shoreName: SHORE_NAME.test(name),
       islandName: ISLAND_NAME.test(name),
       mentionsBoatAccess: BOAT_MENTION.test(directions) || ISLAND_CAMPING.test(prose),
       mentionsHikeAccess: HIKE_MENTION.test(directions) || HIKE_PROSE.test(prose),
@@ -78,7 +123,7 @@ export function detectAccessSignals(record: SourceRecord): AccessSignal[] {
         (hasAffirmation(allText, HIGH_CLEARANCE) &&
           hasSentence(allText, HIGH_CLEARANCE, HIGH_CLEARANCE_EXCEPTION)),
       vehicleFacts: mentionsVehicleCamping(prose) || parseVehicleLength(prose) !== undefined,
-      roadDirections: ROAD_DIRECTIONS.test(directions),
+      roadDirections: ROAD_DIRECTIONS.test(directions) || ROUTE_NUMBER.test(directions),
     }),
   ];
 }
@@ -99,7 +144,7 @@ export function resolveAccessMode(signals: ReadonlySet<AccessSignal>): AccessMod
     if (hasAny('mentionsHikeAccess')) return 'hike';
     if (hasAny('mentionsBoatAccess')) return 'boat';
     if (hasAny('roadDirections', 'nearRoad')) return null;
-    return hasAny('islandName') ? 'boat' : 'hike';
+    return hasAny('islandName', 'shoreName') ? 'boat' : 'hike';
   }
   if (hasAny('mentionsBoatAccess', 'mentionsHikeAccess') && !hasAny('vehicleFacts')) return null;
   if (hasAny('highClearance')) return 'highClearance';

@@ -1,16 +1,23 @@
+import { anyOf } from '../anyOf';
 import { getUnanimousValue } from '../collections';
 import { detectFeature, hasSentence } from './sentences';
 
 const NEGATIVE_FIELD = /^(?:no|none|n|not available|not provided|closed)\b(?!\/a)/i;
 const OFF_SITE_FIELD = /\b(?:nearby|neighboring|miles?|visitor center|trailheads?|available at|yes,? at)\b/i;
 
-const UNDRINKABLE_FIELD =
-  /\b(?:non-? ?potable|not (?:for drinking|potable|available|near|readily|tested)|no (?:\w+ )?(?:drinking|potable)|not offer|bring|treat\w*|filter\w*|boil\w*|purif\w+|horses|livestock|stock)\b|^(?:stream|creek|river|lake)s?\W*$/i;
+const UNDRINKABLE_FIELD = anyOf(
+  /\b(?:non-? ?potable|not (?:for drinking|potable|available|near|readily|tested)|no (?:\w+ )?(?:drinking|potable)|not offer|bring|treat\w*|filter\w*|boil\w*|purif\w+|horses|livestock|stock)\b/,
+  /^(?:stream|creek|river|lake)s?\W*$/,
+);
 const DRINKABLE_FIELD = /^yes\b|\b(?:potable|drinking|hand ?pump\w*|faucets?|spigots?|piped|pressurized)\b/i;
 const DRINKING_WATER =
   /\b(?:potable|drinking|drinkable)(?: drinking)? water\b|\bhand[ -]?pump(?:ed)?(?: for)? water\b/i;
-const NO_WATER =
-  /\bno (?:running )?water(?! (?:hook|ski|access|craft|front|source|for))\b|\bwater (?:is|and \w+ services? are) not (?:available|provided|potable)|\bbring (?:your own|plenty of|all(?: your)?) (?:drinking |potable )?water|\bno (?:facilities|amenities)\b/i;
+const NO_WATER = anyOf(
+  /\bno (?:running )?water(?! (?:hook|ski|access|craft|front|source|for))\b/,
+  /\bwater (?:is|and \w+ services? are) not (?:available|provided|potable)/,
+  /\bbring (?:your own|plenty of|all(?: your)?) (?:drinking |potable )?water/,
+  /\bno (?:facilities|amenities)\b/,
+);
 const CONDITION = /\b(?:if|when|after|during|outside|winter|off.season|other|additional)\b/i;
 const TREATMENT = /\b(?:treat\w*|filter\w*|boil\w*|purif\w+)\b/i;
 
@@ -20,13 +27,17 @@ const TOILET_FIELD =
   /^yes\b|\b(?:vault|pit|flush|composting|portable|porta|toilets?|outhouses?|restrooms?)\b/i;
 const NO_FACILITIES =
   /\bno (?:developed )?(?:facilities|amenities)\b(?! (?:other|except|besides|beyond|for))/i;
-const OWN_TOILET =
-  /\b(?:portable|chemical|personal) toilets?\b.{0,40}\b(?:required|must)|\b(?:must|required?)\b.{0,40}toilet/i;
+const OWN_TOILET = anyOf(
+  /\b(?:portable|chemical|personal) toilets?\b.{0,40}\b(?:required|must)/,
+  /\b(?:must|required?)\b.{0,40}toilet/,
+);
 
 const FIRE_RING = /\b(?:camp)?fire[ -]?(?:rings?|pits?|grates?|grills?|places?|circles?)\b/i;
 const FIRE_PERMISSION = /\b(?:camp)?fires (?:are )?(?:only )?(?:allowed|permitted)\b/i;
-const FIRE_BAN =
-  /\bno (?:open |wood |ground )?(?:camp ?)?fires\b|\b(?:camp)?fires (?:are )?(?:not (?:allowed|permitted)|prohibited)/i;
+const FIRE_BAN = anyOf(
+  /\bno (?:open |wood |ground )?(?:camp ?)?fires\b/,
+  /\b(?:camp)?fires (?:are )?(?:not (?:allowed|permitted)|prohibited)/,
+);
 const TEMPORARY_FIRE_BAN = /\bstage (?:\d|I+) /i;
 const PARTIAL_BAN =
   /\b(?:outside|except|during|when|if|within|unless|above|may|from|between|only|other than|beach|swim\w*|buildings?|trails?|pads?|unleashed|unattended)\b/i;
@@ -35,8 +46,11 @@ const TABLE = /\b(?:picnic tables?|tables)\b/i;
 const PET_BAN = /\bno (?:dogs|pets)\b|\b(?:dogs|pets) (?:are )?(?:not (?:allowed|permitted)|prohibited)/i;
 const PET_PERMISSION =
   /\b(?:dogs?|pets?)\b.{0,40}\b(?:leash\w*|allowed|welcome|restrained)|\bleashed (?:dogs|pets)/i;
-const TENT_BAN =
-  /\bno tents?(?: camping)?\b(?! (?:pads?|platforms?))|\btents?(?: camping)? (?:is |are )?(?:not (?:allowed|permitted)|prohibited)|\bhard-sided (?:\w+ ){0,2}only/i;
+const TENT_BAN = anyOf(
+  /\bno tents?(?: camping)?\b(?! (?:pads?|platforms?))/,
+  /\btents?(?: camping)? (?:is |are )?(?:not (?:allowed|permitted)|prohibited)/,
+  /\bhard-sided (?:\w+ ){0,2}only/,
+);
 const TENT_USE = /\btent(?:s|ing| (?:sites?|pads?|camp\w*|only|spaces?|platforms?))\b/i;
 
 /** Reads a field that answers "is there drinking water?". */

@@ -42,9 +42,16 @@ it.each([
   expect(extractFacts([buildRecord('usfsOpportunities', { text: { description } })]).bigRig).toBe(expected);
 });
 
-it('counts a pitch that two files list only once', () => {
-  const pitches = [1, 2, 2, 3].map((index) =>
-    buildRecord('blmPoints', { key: `blm:${index}`, name: `Marmot ${index}`, feeFlag: 'free' }),
+it('counts a pitch that two captures list only once', () => {
+  const pitches = ['2026-01-01', '2026-06-01'].flatMap((capturedOn) =>
+    [1, 2, 3].map((index) =>
+      buildRecord('blmPoints', {
+        key: `blm:${capturedOn}${index}`,
+        name: `Marmot ${index}`,
+        feeFlag: 'free',
+        capturedOn,
+      }),
+    ),
   );
   expect(extractFacts(pitches).campsiteCount).toBe(3);
 });

@@ -1,5 +1,5 @@
 import type { AccessMode } from '../../src/domain/site';
-import { getUnanimousValue } from '../collections';
+import { getUnanimousValue, groupBy } from '../collections';
 import { removePitchNumber } from '../names/cleanName';
 import {
   getProse,
@@ -100,9 +100,11 @@ function countPitches(place: Place): number | null {
   );
   const osmRecords = place.filter(({ dataset }) => dataset === 'osm');
   const isNumbered = ({ name = '' }: SourceRecord) => removePitchNumber(name) !== name;
-  const counts = [blmPitches, osmRecords.every(isNumbered) ? osmRecords : []].map(
-    (pitches) => new Set(pitches.map(({ key }) => key)).size,
+  // Two captures can list one pitch under different keys, so each is counted separately.
+  const blmCounts = [...groupBy(blmPitches, ({ capturedOn }) => capturedOn).values()].map(
+    ({ length }) => length,
   );
+  const counts = [Math.max(0, ...blmCounts), osmRecords.every(isNumbered) ? osmRecords.length : 0];
   return counts.find((count) => count > 1) ?? null;
 }
 

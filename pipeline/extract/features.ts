@@ -1,3 +1,4 @@
+import { anyOf } from '../anyOf';
 import { selectMatchingKeys } from '../collections';
 import { joinText } from '../sourceRecord';
 import { detectFeature, hasAffirmation, hasSentence, splitSentences } from './sentences';
@@ -12,8 +13,10 @@ const OTHER_PLACE =
 const WATERSIDES = {
   lake: /\blake ?(?:side|front|shore)\b|\b(?:on|beside|(?:shores?|end|side) of|next to) (?:a|the|this) (?:[\w-]+,? ){0,3}(?:lake|reservoir)\b/i,
   river: /\briver(?:side|front|bank)\b|\b(?:on|along|beside|banks? of|next to) (?:a|the) river\b/i,
-  creek:
-    /\b(?:creek|stream)[ -]?side\b|\b(?:on|along|beside|banks? of|next to) (?:a|the) (?:[\w-]+ ){0,2}(?:creek|stream)\b/i,
+  creek: anyOf(
+    /\b(?:creek|stream)[ -]?side\b/,
+    /\b(?:on|along|beside|banks? of|next to) (?:a|the) (?:[\w-]+ ){0,2}(?:creek|stream)\b/,
+  ),
 };
 
 const TERRAINS = {
@@ -62,18 +65,26 @@ const FACILITIES = {
 };
 
 const ROAD_CONDITIONS = {
-  rough:
-    /\b(?:rough|rocky|rutted),? (?:[\w-]+,? ){0,3}(?:road|access)\b|\b(?:road|access)\b.{0,30}\b(?:is|are|be) (?:\w+,? ){0,3}rough\b/i,
+  rough: anyOf(
+    /\b(?:rough|rocky|rutted),? (?:[\w-]+,? ){0,3}(?:road|access)\b/,
+    /\b(?:road|access)\b.{0,30}\b(?:is|are|be) (?:\w+,? ){0,3}rough\b/,
+  ),
   narrow: /\bnarrow,? (?:[\w-]+,? ){0,3}road\b|\broad (?:\w+ ){0,3}is (?:\w+,? ){0,3}narrow\b/i,
 };
 
 const NOTICES = {
   firstCome: /\bfirst[ -]come\b/i,
   reservationRequired: /(?<!\bno\b.*)\breservations? (?:is |are )?required/i,
-  packOut:
-    /\bpack[ -](?:it[ -])?(?:in\b.{0,12}pack|out\b)|\bno (?:garbage|trash) (?:service|collection|pick|facilit|can|recept)|\b(?:garbage|trash) (?:services?|collection) (?:is |are )?not/i,
-  bears:
-    /\bbear (?:country|habitat|aware)|\b(?:grizzly|bears) (?:\w+ ){0,2}(?:frequent|area|present)|\bfood storage (?:order|requirement|regulation)/i,
+  packOut: anyOf(
+    /\bpack[ -](?:it[ -])?(?:in\b.{0,12}pack|out\b)/,
+    /\bno (?:garbage|trash) (?:service|collection|pick|facilit|can|recept)/,
+    /\b(?:garbage|trash) (?:services?|collection) (?:is |are )?not/,
+  ),
+  bears: anyOf(
+    /\bbear (?:country|habitat|aware)/,
+    /\b(?:grizzly|bears) (?:\w+ ){0,2}(?:frequent|area|present)/,
+    /\bfood storage (?:order|requirement|regulation)/,
+  ),
   loggingTraffic: /\b(?:logging|industrial) (?:trucks?|traffic)|\bactive (?:logging|log haul\w*) road/i,
 };
 

@@ -1,3 +1,4 @@
+import { anyOf } from '../anyOf';
 import { hasAffirmation, hasSentence, splitSentences } from './sentences';
 
 export const BIG_RIG_LENGTH_FT = 35;
@@ -24,8 +25,11 @@ const WARNING = new RegExp(
   ].join('|'),
   'i',
 );
-const BIG_RIG_WELCOME =
-  /\b(?:accommodat\w+|suitable for|room for|enough for|accessible (?:to|for|by)|fits?) (?:\w+,? ){0,3}(?:large|larger|big|any size|all sizes? of) (?:camp |travel )?(?:RV'?s?|rigs?|motor ?homes?|trailers)|\bbig[ -]rig friendly|\bRV'?s? of (?:any|all) (?:size|length)/i;
+const BIG_RIG_WELCOME = anyOf(
+  /\b(?:accommodat\w+|suitable for|room for|enough for|accessible (?:to|for|by)|fits?) (?:\w+,? ){0,3}(?:large|larger|big|any size|all sizes? of) (?:camp |travel )?(?:RV'?s?|rigs?|motor ?homes?|trailers)/,
+  /\bbig[ -]rig friendly/,
+  /\bRV'?s? of (?:any|all) (?:size|length)/,
+);
 const VEHICLE_CAMPING =
   /\b(?:RV'?s?|big rigs?|motor ?homes?|(?<!boat )trailers?|truck campers?|car camping|drive-(?:in|up)|pull[ -]?(?:through|thru)s?|vehicle (?:pads?|units?|sites?|access)|2WD|2 ?wheel drive|two.wheel drive)\b/i;
 

@@ -1,4 +1,5 @@
 import type { LandType } from '../../src/domain/site';
+import { anyOf } from '../anyOf';
 import { selectKeys } from '../collections';
 import { type AccessSignal, type ExclusionReason, type FeeClaim, type StatedFacts } from '../sourceRecord';
 import { toPositiveInteger } from './fields';
@@ -9,8 +10,13 @@ const COMMERCIAL_NAME = /\bRV (?:park|ranch|resort)\b|\bresort\b|\bKOA\b|\bmarin
 const PRIVATE_OPERATOR = /\b(?:LLC|Inc|Corporation|ministries|property owners|adventures)\b/i;
 /** Mappers also put `backcountry=yes` on rustic roadside parks, which these names identify. */
 const ROADSIDE_NAME = /\b(?:(?:county|city|village) park|dam|OHV area|trail ?head|highway)\b/i;
-const FOREST_SERVICE_OPERATOR =
-  /\b(?:USFS|NFS|USDA)\b|^(?:(?:U\.? ?S\.?|United States|National) )?Forest(?:ry)? Servi|Nat\w+al (?:Forest|Grassland)|Ranger District|fs\.usda\.gov/i;
+const FOREST_SERVICE_OPERATOR = anyOf(
+  /\b(?:USFS|NFS|USDA)\b/,
+  /^(?:(?:U\.? ?S\.?|United States|National) )?Forest(?:ry)? Servi/,
+  /Nat\w+al (?:Forest|Grassland)/,
+  /Ranger District/,
+  /fs\.usda\.gov/,
+);
 const BLM_OPERATOR = /\bBLM\b|Bureau of Land Management/i;
 const PADDLING_OPERATOR = /\b(?:river|water|island|canoe|paddle|paddlers'?) trail|kayak/i;
 const HIKING_OPERATOR = /hiking trail|appalachian (?:trail|mountain)|trail (?:club|conference)/i;
@@ -56,7 +62,7 @@ export function getOsmLandType({ operator, website }: OsmTags): LandType | undef
   const manager = operator ?? website ?? '';
   if (BLM_OPERATOR.test(manager)) return 'BLM';
   if (FOREST_SERVICE_OPERATOR.test(manager)) return 'USFS';
-  return operator === undefined ? undefined : 'other';
+  return operator === undefined || /^(?:none|n\/a)$/i.test(operator) ? undefined : 'other';
 }
 
 export function getOsmAccessSignals(tags: OsmTags): AccessSignal[] {
