@@ -65,6 +65,7 @@ interface SiteCore extends Coordinate, AmenityFlags {
   elevationFt: number | null;
   landType: LandType;
   accessMode: AccessMode | null;
+  landscape: Landscape;
 }
 
 /** One record of `sites.json`. */
@@ -80,7 +81,6 @@ export interface Site extends SiteCore {
   nearestTown: NearestTown | null;
   /** `null` outside the FCC reporting area; empty where no carrier reports coverage. */
   lteCarriers: LteCarrier[] | null;
-  landscape: Landscape;
   /** IANA time zone name. */
   timeZone: string;
   climate: Climate | null;

@@ -12,6 +12,7 @@ export function summarizeSite(site: Site): SiteSummary {
     elevationFt: site.elevationFt,
     landType: site.landType,
     accessMode: site.accessMode,
+    landscape: site.landscape,
     water: site.water,
     toilets: site.toilets,
     bigRig: site.bigRig,

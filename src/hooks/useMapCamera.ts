@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fitCamera, offsetCamera } from '../domain/camera';
 import { isInBounds, type Coordinate } from '../domain/geo';
-import { MAX_ZOOM, type MapCamera } from '../domain/mapModel';
+import type { MapCamera } from '../domain/mapModel';
 import { getWorldSize, projectLatitude } from '../domain/mercator';
 import type { MapHandle } from '../platform/mapView';
 import { useAppSelector, useAppStore } from './useStore';
@@ -15,7 +15,9 @@ const DEFAULT_CAMERA: MapCamera = { lat: 41.5, lon: -113.5, zoom: 4.3 };
 
 /** Shows about an hour's drive around a point. */
 const AREA_ZOOM = 8.5;
-const SITE_ZOOM = 11;
+/** Keeps a town or two in view around a site, even on the offline map. */
+const SITE_ZOOM = 9;
+const CLUSTER_ZOOM = 13;
 
 // The points that the search controls, the pin card and a marker cover.
 const TOP_CONTROLS_HEIGHT = 150;
@@ -67,7 +69,7 @@ export function useMapCamera(mapRef: RefObject<MapHandle | null>) {
       },
 
       expandCluster(coordinates: readonly Coordinate[], minZoom: number) {
-        const camera = getFittingCamera(coordinates, Math.min(MAX_ZOOM, Math.max(minZoom, SITE_ZOOM + 2)));
+        const camera = getFittingCamera(coordinates, Math.max(minZoom, CLUSTER_ZOOM));
         moveCamera({ ...camera, zoom: Math.max(camera.zoom, minZoom) });
       },
 

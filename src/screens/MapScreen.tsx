@@ -11,6 +11,7 @@ import { NoMatchNotice } from '../components/map/NoMatchNotice';
 import { OfflineBanner } from '../components/map/OfflineBanner';
 import { PinCard } from '../components/map/PinCard';
 import { SiteChooserSheet } from '../components/map/SiteChooserSheet';
+import { StatusBarScrim } from '../components/map/StatusBarScrim';
 import { LocationNotice } from '../components/search/LocationNotice';
 import { useBackButton } from '../hooks/useBackButton';
 import { useMapCamera } from '../hooks/useMapCamera';
@@ -78,6 +79,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
         onPress={clearSelection}
         onLongPress={dropPin}
       />
+      <StatusBarScrim />
       <MapControls bottomInset={bottomInset} onLocate={locateUser} onListSitesInView={listSitesInView} />
       {isCardOpen && (
         <MapCard label="Selected pin" onClose={clearSelection} onHeightChange={setCardHeight}>

@@ -56,13 +56,12 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
   factRow: {
-    minHeight: 22,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
-    marginTop: 3,
+    marginTop: 5,
   },
   distance: { marginLeft: 'auto' },
 });
