@@ -39,8 +39,11 @@ test('the map keeps its view while another tab covers it and the window resizes'
   page,
   preview,
 }) => {
-  const cluster = page.getByRole('button', { name: /^Cluster of/ }).first();
-  await expect(cluster).toBeVisible();
+  const name = await page
+    .getByRole('button', { name: /^Cluster of \d{3} sites$/ })
+    .first()
+    .getAttribute('aria-label');
+  const cluster = page.getByLabel(name ?? '', { exact: true }).first();
   const initialBox = await cluster.boundingBox();
   await preview.openTab('List');
   await page.setViewportSize({ width: 400, height: 700 });
