@@ -2,8 +2,10 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from './store';
 
-/** The slices that the map, the list and the search read. */
-export type BrowseRootState = Pick<RootState, 'browse' | 'catalog' | 'favorites' | 'location' | 'settings'>;
+/** The part of the state that the map, the list and the search read. */
+export type BrowseRootState = Pick<RootState, 'browse' | 'catalog' | 'location' | 'settings'> & {
+  favorites: Pick<RootState['favorites'], 'favoritesBySiteId' | 'waypointsById'>;
+};
 
 /**
  * `createSelector` that keeps only its latest result. The default cache keeps a result for every primitive
