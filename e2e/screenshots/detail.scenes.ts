@@ -3,13 +3,16 @@ import type { Page } from '@playwright/test';
 import { serializeGpx } from '../../src/domain/gpx/serializeGpx';
 import { LANDSCAPES } from '../../src/domain/site';
 import { closeImportSummary, importFile } from '../support/favorites';
+import { expect } from '../support/fixtures';
 import { countKnownFields, findSite } from '../support/sites';
 import { defineScene } from './defineScene';
 
 const richSite = findSite((site) => countKnownFields(site) + (site.state === 'CO' ? 3 : 0));
 
-function scrollToSection(page: Page, name: string): Promise<void> {
-  return page.getByRole('region', { name }).evaluate((section) => {
+async function scrollToSection(page: Page, name: string): Promise<void> {
+  await page.getByRole('region', { name }).waitFor();
+  await expect(page.getByLabel(/^Loading/)).toHaveCount(0);
+  await page.getByRole('region', { name }).evaluate((section) => {
     section.style.scrollMarginTop = '120px';
     section.scrollIntoView();
   });

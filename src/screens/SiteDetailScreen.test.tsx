@@ -104,7 +104,7 @@ describe('a site', () => {
     await openTab('List');
     await submitSearch('38.6, -109.5');
     await openSite('Juniper Flat');
-    expect(screen.getByText('From 38.6, -109.5')).toBeOnTheScreen();
+    expect(screen.getByText('From 38.600, -109.500')).toBeOnTheScreen();
   });
 
   it('opens the nearest other site and returns with Back', async () => {

@@ -11,8 +11,7 @@ import { RenameSpotButton } from '../favorites/RenameSpotButton';
 import { DetailHeading } from './DetailHeading';
 import { FactTiles } from './FactTiles';
 
-const REMOVED_SITE_NOTICE =
-  'A data update removed this site. It may have closed or started charging, so check before you go.';
+const REMOVED_SITE_NOTICE = 'This site may have closed or started charging. Check before you go.';
 const OWN_SPOT_NOTICE = 'This is not a verified free site. Check that camping is allowed before you go.';
 
 /** Heads a favorite whose site is gone, or a custom waypoint. */

@@ -57,7 +57,7 @@ function SupplyRow({ title, icon, origin, point }: SupplyRowProps) {
 
 export function SuppliesSection({ site }: { site: Site }) {
   return (
-    <SectionCard title="Nearest supplies" caption="OpenStreetMap">
+    <SectionCard title="Nearest supplies" caption="© OpenStreetMap">
       <DividedList style={styles.list}>
         <SupplyRow title="Drinking water" icon={Droplet} origin={site} point={site.waterFill} />
         <SupplyRow title="Dump station" icon={WavesArrowDown} origin={site} point={site.dumpStation} />

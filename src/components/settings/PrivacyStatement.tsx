@@ -8,7 +8,7 @@ import { Text } from '../common/Text';
 const PARAGRAPHS = [
   'Pinyon has no account and no tracking. Favorites and notes stay on this phone.',
   'Opening a spot online sends its coordinates to the weather, photo, trail and routing services. Routing also gets your approximate position.',
-  'The map requests the area you view from Google or OpenStreetMap, whose own privacy policies apply.',
+  'The map requests the area you view from Google or OpenStreetMap, under their privacy policies.',
 ];
 
 export function PrivacyStatement() {
