@@ -7,6 +7,7 @@ const directions = 'Take Pika Road north and turn left.';
 it.each<[RecordText, string | null]>([
   [{}, null],
   [{ directions }, 'drive'],
+  [{ directions, description: 'Good clearance is needed.' }, 'highClearance'],
   [{ directions: 'Paddle to the end of the canoe route.' }, 'boat'],
   [{ directions: 'It is 2 miles from the gate or 3 from the dam.' }, null],
   [{ directions, description: 'You need 4WD when wet.' }, 'drive'],

@@ -72,6 +72,7 @@ const HIGH_CLEARANCE = anyOf(
   /\bhigh(?:er)?[ -](?:ground )?clearance/,
   /\b4 ?x ?4s?\b/,
   /\bhigh cent(?:re|er)/,
+  /\bclearance (?:is )?(?:required|a must|needed)/,
   /\b4[ -]?WD\b/,
   /\b(?:four|4)[ -]?wheel[ -]?drive/,
   /\bonly by off.highway vehicle/,

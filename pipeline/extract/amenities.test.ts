@@ -55,7 +55,7 @@ it.each([
 
 it.each([
   ['Each pitch has a fire ring.', true],
-  ['Campfires are prohibited.', false],
+  ['Campfires are prohibited on the flat.', false],
   ['Each pitch has a fire pit. No fires outside the pits.', true],
   ['Stage 2 restrictions. No campfires.', undefined],
   ['The loop has no fire rings.', undefined],

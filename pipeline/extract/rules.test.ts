@@ -50,9 +50,9 @@ it.each([
 });
 
 it.each([
-  ['A camping permit is required.', true],
+  ['A free overnight permit is required on the flat.', true],
   ['A campfire permit is required.', undefined],
-  ['No permit required.', undefined],
+  ['No permit required on the flat.', undefined],
 ])('detects a permit requirement in "%s" as %s', (prose, expected) => {
   expect(detectPermitRequirement(prose)).toBe(expected);
 });

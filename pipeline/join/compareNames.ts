@@ -1,6 +1,6 @@
 /** Words that distinguish two neighbouring places of one name: "Elk Lake" and "Elk Lake Group" are two sites. */
 const DISTINGUISHING_TOKENS = new Set(
-  'group horse equestrian stock cabin lookout guard shelter pavilion picnic day overflow upper middle lower north south east west little big ii'.split(
+  'group horse equestrian stock cabin lookout guard shelter pavilion picnic day overflow island upper middle lower north south east west little big ii'.split(
     ' ',
   ),
 );

@@ -81,7 +81,7 @@ const PITCH_NUMBER =
   /(?<!\b(?:road|rd|route|highway|hwy|FR|FS|FSR|trail|lock|dam) ?\d*)(?:\s*[-,]?\s*(?:\bsite\s*)?(?:#\s*|\bno\.? ?|\b)(?:[A-Z]{0,2}-?\d{1,3}[A-Za-z]?|(?<=\s)[A-H])(?:\s*(?:[-&,/]|and)\s*#?\d+)*)+(?=(?:\s+(?:campsites?|camp|site))?$)/i;
 
 const GENERIC_WORD =
-  /\b(?:camp(?:ground|site|ing|s)?s?|sites?|areas?|recreation(?:al)?|dispersed|primitive|rustic|designated|undeveloped|informal|back ?country|free|forest service|national forest|usfs|blm|overnight|spots?|the|and|of|at)\b/g;
+  /\b(?:camp(?:ground|site|ing|s)?s?|sites?|areas?|recreation(?:al)?|dispersed|primitive|rustic|designated|undeveloped|informal|back ?country|free|forest service|national forest|usfs|blm|overnight|14 day|spots?|the|and|of|at)\b/g;
 const DESCRIPTIVE_NAME =
   /^(?:(?:ada|single|double|tent|rv|car|small|large|nice|good|great|flat|open|wild|public|private|walk|hike|boat|in|up|canoe|river|upland|shoreline|roadside|stealth|possible|established|unofficial|unnamed|overflow|only|for|with|no|fee|parking|use|remote|wilderness|boondocking|land|lean|to|yellow|post|hiker|stock|backpack|landing|ramp|bls|[a-z]{1,2}|[a-z]{0,2}\d+[a-z]?)(?: |$))*$|pack out|^no /;
 

@@ -31,6 +31,8 @@ const summarySchema = z.object({
   max_rv_length_ft: z.int().optional(),
 });
 
+/** Smaller totals are often placeholder entries rather than campsites. */
+const MIN_RELIABLE_SITE_COUNT = 3;
 const LAND_TYPES: Record<string, LandType> = { FS: 'USFS', BLM: 'BLM' };
 
 function getFacilityUrl(facilityId: string): string | undefined {
@@ -72,7 +74,7 @@ export function readRidbSummaries(sourceDirectory: string): SourceRecord[] {
       facts: {
         pets: row.pets || undefined,
         fire: row.campfires || undefined,
-        campsiteCount: toPositiveInteger(row.total_sites),
+        campsiteCount: row.total_sites >= MIN_RELIABLE_SITE_COUNT ? row.total_sites : undefined,
         maxVehicleLengthFt: toPositiveInteger(row.max_rv_length_ft),
       },
       text: {},
