@@ -8,7 +8,6 @@ import { isInPhoneFrame, useSetting, watchSetting } from '../settings/settingsSt
 import { enableDragScrolling } from './dragScrolling';
 import './phoneScreen.css';
 import { SYSTEM_BAR_INSETS, SystemBars } from './SystemBars';
-import './textInputPolyfill';
 import { setTextScale } from './textScaling';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
