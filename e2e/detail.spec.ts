@@ -22,7 +22,7 @@ test('offers the share sheet when the planner is missing', async ({ page, previe
 });
 
 test('opens directions in the maps app', async ({ page, preview }) => {
-  await preview.open({ platform: 'android' });
+  await preview.open({ os: 'android' });
   await preview.openSite(site.name);
 
   await page.getByRole('button', { name: 'Directions' }).click();

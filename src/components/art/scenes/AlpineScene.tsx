@@ -10,12 +10,12 @@ export function AlpineScene({ palette }: SceneProps) {
     <G>
       <Sky
         palette={palette}
-        sun={[268, 108]}
+        sun={[248, 108]}
         clouds={[
           [84, 96, 0.7],
           [352, 132, 0.7],
         ]}
-        birds={[206, 66]}
+        birds={[128, 70]}
       />
       <Path
         d={closeTerrain(

@@ -10,12 +10,12 @@ export function ForestScene({ palette }: SceneProps) {
     <G>
       <Sky
         palette={palette}
-        sun={[258, 116]}
+        sun={[246, 116]}
         clouds={[
           [96, 100, 0.85],
           [330, 128, 0.6],
         ]}
-        birds={[176, 92]}
+        birds={[168, 88]}
       />
       <Path
         d={closeTerrain(

@@ -43,12 +43,12 @@ export function WatersideScene({ palette }: SceneProps) {
     <G>
       <Sky
         palette={palette}
-        sun={[266, 128]}
+        sun={[258, 132]}
         clouds={[
           [110, 96, 0.8],
           [344, 122, 0.55],
         ]}
-        birds={[200, 98]}
+        birds={[190, 94]}
       />
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
@@ -67,7 +67,7 @@ export function WatersideScene({ palette }: SceneProps) {
         <FarShore palette={palette} />
       </G>
       <Path
-        d="M246 191H286M252 198H282M244 205H274M280 205H288M256 212H280M260 220H272"
+        d="M238 191H278M244 198H274M236 205H266M272 205H280M248 212H272M252 220H264"
         stroke={palette.highlight}
         strokeOpacity={0.85}
         strokeWidth={2.2}
