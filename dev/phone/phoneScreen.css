@@ -15,6 +15,10 @@
   resize: none;
 }
 
+.phone-screen textarea {
+  field-sizing: content;
+}
+
 .phone-screen input::-webkit-search-cancel-button {
   display: none;
 }
