@@ -6,12 +6,13 @@ import { closeImportSummary, importFile } from './support/favorites';
 import { expect, test } from './support/fixtures';
 
 const NOTE = 'First night, arrive before dark';
+const THUMB_SIZE = 20;
 
 /** Presses the slider's track at `fraction` of its length. */
 async function setSlider(slider: Locator, fraction: number) {
   await slider.hover();
   const { width, height } = await slider.boundingBox();
-  await slider.click({ position: { x: width * fraction, y: height / 2 } });
+  await slider.click({ position: { x: THUMB_SIZE / 2 + (width - THUMB_SIZE) * fraction, y: height / 2 } });
 }
 
 test('plans a trip offline with the location denied, and restores it from a GPX backup', async ({

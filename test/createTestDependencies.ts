@@ -78,6 +78,7 @@ export async function createTestDependencies({
   return {
     operatingSystem: 'ios',
     MapView: TestMap,
+    appearance: { setTheme: jest.fn() },
     database: await createTestDatabase(),
     keyValueStorage: createKeyValueStorage(),
     bundledData: createBundledData({ sites }),

@@ -1,7 +1,8 @@
 import type { AppDependencies } from '../../src/store/dependencies';
-import { ThemeReportingMap } from '../phone/ThemeReportingMap';
+import { PreviewMap } from '../map/PreviewMap';
 import { createStandInServices } from '../services/createStandInServices';
 import { getSettings } from '../settings/settingsStore';
+import { appearance } from './appearance';
 import { loadBundledData } from './bundledData';
 import { connectivity } from './connectivity';
 import { locationProvider } from './location';
@@ -14,7 +15,8 @@ export async function createPreviewDependencies(): Promise<AppDependencies> {
     get operatingSystem() {
       return getSettings().os;
     },
-    MapView: ThemeReportingMap,
+    MapView: PreviewMap,
+    appearance,
     database,
     keyValueStorage,
     bundledData,

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fitCamera, offsetCamera } from '../domain/camera';
-import { isInBounds, type Coordinate } from '../domain/geo';
+import { isInBounds, wrapLongitude, type Coordinate } from '../domain/geo';
 import type { MapCamera } from '../domain/mapModel';
 import { getWorldSize, projectLatitude } from '../domain/mercator';
 import type { MapHandle } from '../platform/mapView';
@@ -19,9 +19,10 @@ const AREA_ZOOM = 8.5;
 const SITE_ZOOM = 9;
 const CLUSTER_ZOOM = 13;
 
-// The points that the search controls, the pin card and a marker cover.
+// The points that the search controls, the pin card, the map buttons and a marker cover.
 const TOP_CONTROLS_HEIGHT = 150;
-const PIN_CARD_HEIGHT = 280;
+const PIN_CARD_HEIGHT = 300;
+const BUTTON_COLUMN = { width: 88, height: 110 };
 const MARKER_MARGIN = 56;
 
 export type MapCameraControls = ReturnType<typeof useMapCamera>;
@@ -73,14 +74,18 @@ export function useMapCamera(mapRef: RefObject<MapHandle | null>) {
         moveCamera({ ...camera, zoom: Math.max(camera.zoom, minZoom) });
       },
 
-      /** Pans only when the pin card would cover `coordinate`. */
+      /** Pans only when the pin card, or the buttons above it, would cover `coordinate`. */
       revealPin(coordinate: Coordinate) {
         const camera = getViewport()?.camera;
         if (!camera) return;
-        const pointsBelowCenter =
-          (projectLatitude(coordinate.lat) - projectLatitude(camera.lat)) * getWorldSize(camera.zoom);
-        if (pointsBelowCenter > sizeRef.current.height / 2 - PIN_CARD_HEIGHT)
-          showAboveCard(coordinate, camera.zoom);
+        const { width, height } = sizeRef.current;
+        const worldSize = getWorldSize(camera.zoom);
+        const rightMargin = width / 2 - (wrapLongitude(coordinate.lon - camera.lon) / 360) * worldSize;
+        const bottomMargin =
+          height / 2 - (projectLatitude(coordinate.lat) - projectLatitude(camera.lat)) * worldSize;
+        const coveredHeight =
+          PIN_CARD_HEIGHT + (rightMargin < BUTTON_COLUMN.width ? BUTTON_COLUMN.height : 0);
+        if (bottomMargin < coveredHeight) showAboveCard(coordinate, camera.zoom);
       },
     };
   }, [isAnimated, mapRef, store, topInset]);

@@ -6,7 +6,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 const renderTimeout = (isOnline) =>
-  renderHook((value) => useMapLoadTimeout(value, 'roadmap'), { initialProps: isOnline });
+  renderHook((value) => useMapLoadTimeout(value, 'roadmap', true), { initialProps: isOnline });
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTime(durationMs));
 
 it.each([
@@ -24,6 +24,12 @@ it('does not time out after the map has loaded', () => {
   const { result } = renderTimeout(false);
   act(() => result.current.handleLoad());
   advanceTime(2000);
+  expect(result.current.hasTimedOut).toBe(false);
+});
+
+it('does not time out while another tab covers the map', () => {
+  const { result } = renderHook(() => useMapLoadTimeout(true, 'roadmap', false));
+  advanceTime(10_000);
   expect(result.current.hasTimedOut).toBe(false);
 });
 

@@ -8,9 +8,9 @@ const ONLINE_TIMEOUT_MS = 10_000;
 /**
  * Detects a base map that never loads, as Google's does on an offline first launch. The chosen type is
  * tried again when the connection returns or the type changes. The provider reports its load only once,
- * so the timeout does not apply after that.
+ * and only while the map is visible, so the timeout applies at no other time.
  */
-export function useMapLoadTimeout(isOnline: boolean, mapType: MapType) {
+export function useMapLoadTimeout(isOnline: boolean, mapType: MapType, isVisible: boolean) {
   const [hasLoaded, setHasLoaded] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
@@ -21,10 +21,10 @@ export function useMapLoadTimeout(isOnline: boolean, mapType: MapType) {
   }
 
   useEffect(() => {
-    if (hasLoaded || hasTimedOut) return;
+    if (hasLoaded || hasTimedOut || !isVisible) return;
     const timeout = setTimeout(() => setHasTimedOut(true), isOnline ? ONLINE_TIMEOUT_MS : OFFLINE_TIMEOUT_MS);
     return () => clearTimeout(timeout);
-  }, [hasLoaded, hasTimedOut, isOnline]);
+  }, [hasLoaded, hasTimedOut, isOnline, isVisible]);
 
   const handleLoad = useCallback(() => setHasLoaded(true), []);
   const retryLoad = useCallback(() => setHasTimedOut(false), []);

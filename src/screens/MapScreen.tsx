@@ -35,7 +35,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
 
   const mapRef = useRef<MapHandle>(null);
   const camera = useMapCamera(mapRef);
-  const { hasTimedOut, handleLoad, retryLoad } = useMapLoadTimeout(isOnline, mapType);
+  const { hasTimedOut, handleLoad, retryLoad } = useMapLoadTimeout(isOnline, mapType, isFocused);
   const { selectedPin, droppedPin, chooser, closeChooser, selectPin, dropPin, pressMarker } =
     useMapSelection(camera);
   const [isLocationNoticeShown, setIsLocationNoticeShown] = useState(false);

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { OnlineServices } from '../api/onlineServices';
+import type { SystemAppearance } from '../platform/appearance';
 import type { Connectivity } from '../platform/connectivity';
 import type { LocationProvider } from '../platform/location';
 import type { MapViewProps } from '../platform/mapView';
@@ -12,6 +13,7 @@ import type { BundledData, ImageCache, KeyValueStorage } from '../platform/stora
 export interface AppDependencies {
   operatingSystem: 'android' | 'ios';
   MapView: ComponentType<MapViewProps>;
+  appearance: SystemAppearance;
   database: SqlDatabase;
   keyValueStorage: KeyValueStorage;
   bundledData: BundledData;

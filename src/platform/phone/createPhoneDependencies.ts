@@ -4,6 +4,7 @@ import { version as appVersion } from '../../../app.json';
 import { createOnlineServices } from '../../api/createOnlineServices';
 import type { AppDependencies } from '../../store/dependencies';
 import { createAndroidPermissions, createIosPermissions } from './locationPermissions';
+import { phoneAppearance } from './phoneAppearance';
 import { phoneBundledData } from './phoneBundledData';
 import { createPhoneConnectivity } from './phoneConnectivity';
 import { createPhoneDatabase } from './phoneDatabase';
@@ -23,6 +24,7 @@ export function createPhoneDependencies(): AppDependencies {
   return {
     operatingSystem: isAndroid ? 'android' : 'ios',
     MapView: PhoneMap,
+    appearance: phoneAppearance,
     database: createPhoneDatabase(),
     keyValueStorage: phoneKeyValueStorage,
     bundledData: phoneBundledData,
