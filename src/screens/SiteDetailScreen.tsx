@@ -1,5 +1,6 @@
 import { useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { AboutSection } from '../components/detail/AboutSection';
 import { AmenitiesSection } from '../components/detail/AmenitiesSection';
@@ -33,9 +34,14 @@ function selectPlace(state: RootState, id: string) {
   return place;
 }
 
+/** Stops a keystroke in a saved place's note from rendering the whole screen. */
+function isEqualIgnoringNote(first: object, second: object): boolean {
+  return shallowEqual({ ...first, note: null }, { ...second, note: null });
+}
+
 export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDetail'>) {
   const { id } = route.params;
-  const place = useAppSelector((state) => selectPlace(state, id));
+  const place = useAppSelector((state) => selectPlace(state, id), isEqualIgnoringNote);
   const sites = useAppSelector((state) => state.catalog.sites);
   const { site, status, retryRead } = useSiteRecord(id);
   const layoutRef = useRef<DetailLayoutHandle>(null);

@@ -11,27 +11,28 @@ import { SectionCard } from '../common/SectionCard';
 import { Touchable } from '../common/Touchable';
 import { SiteOverview } from '../sites/SiteOverview';
 
-interface NearestSitesSectionProps {
+interface RowContext {
   origin: Coordinate;
-  sites: SiteSummary[];
   onOpenSite(siteId: string): void;
 }
 
-export function NearestSitesSection({ origin, sites, onOpenSite }: NearestSitesSectionProps) {
+function NearestSiteRow({ site, origin, onOpenSite }: RowContext & { site: SiteSummary }) {
   const units = useUnits();
-  const favoritesBySiteId = useAppSelector((state) => state.favorites.favoritesBySiteId);
+  const isFavorite = useAppSelector((state) => site.id in state.favorites.favoritesBySiteId);
+  return (
+    <Touchable onPress={() => onOpenSite(site.id)} style={styles.row}>
+      <SiteOverview site={site} distance={formatOffset(origin, site, units)} isFavorite={isFavorite} />
+    </Touchable>
+  );
+}
+
+export function NearestSitesSection({ sites, ...rowContext }: RowContext & { sites: SiteSummary[] }) {
   if (sites.length === 0) return null;
   return (
     <SectionCard title="Nearest free sites" caption="From this spot">
       <DividedList style={styles.list}>
         {sites.map((site) => (
-          <Touchable key={site.id} onPress={() => onOpenSite(site.id)} style={styles.row}>
-            <SiteOverview
-              site={site}
-              distance={formatOffset(origin, site, units)}
-              isFavorite={site.id in favoritesBySiteId}
-            />
-          </Touchable>
+          <NearestSiteRow key={site.id} site={site} {...rowContext} />
         ))}
       </DividedList>
     </SectionCard>
