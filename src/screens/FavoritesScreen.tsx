@@ -7,21 +7,21 @@ import { FavoritesMenu } from '../components/favorites/FavoritesMenu';
 import { ImportSheet } from '../components/favorites/ImportSheet';
 import { useGpxImport } from '../hooks/useGpxImport';
 import { useAppSelector } from '../hooks/useStore';
-import { selectSavedPlaces } from '../store/favoriteSelectors';
+import { selectSavedPlaceIds } from '../store/favoriteSelectors';
 import type { TabScreenProps } from './routes';
 
 export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
-  const places = useAppSelector(selectSavedPlaces);
+  const placeIds = useAppSelector(selectSavedPlaceIds);
   const { isOpen, result, startImport, closeSheet } = useGpxImport();
   const openPlace = useCallback((id: string) => navigation.navigate('SiteDetail', { id }), [navigation]);
 
   return (
     <>
       <ScreenHeader title="Favorites" trailing={<FavoritesMenu onImport={startImport} />} />
-      {places.length === 0 ? (
+      {placeIds.length === 0 ? (
         <EmptyFavorites onExplore={() => navigation.navigate('Map')} onImport={startImport} />
       ) : (
-        <FavoriteList places={places} onPlacePress={openPlace} />
+        <FavoriteList placeIds={placeIds} onPlacePress={openPlace} />
       )}
       <ImportSheet isOpen={isOpen} result={result} onClose={closeSheet} onRetry={startImport} />
     </>

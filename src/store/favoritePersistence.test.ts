@@ -3,7 +3,7 @@ import { createTestDependencies } from '../../test/createTestDependencies';
 import { readSavedPlaces } from '../database/savedPlaceRepository';
 import { serializeGpx } from '../domain/gpx/serializeGpx';
 import { editNote, removePlace, saveNoteDrafts, toggleFavorite } from './favoritePersistence';
-import { selectNote, selectSavedPlaces } from './favoriteSelectors';
+import { selectNote, getSavedPlaces } from './favoriteSelectors';
 import { exportGpxFile, importGpxFile } from './favoriteTransfer';
 import { startApp } from './startup';
 import { createStore } from './store';
@@ -77,7 +77,7 @@ describe('the star', () => {
     const { dispatch, getState, readNotes } = await startStore();
     await Promise.all([dispatch(toggleFavorite(ID)), dispatch(toggleFavorite(ID))]);
 
-    expect(selectSavedPlaces(getState())).toEqual([]);
+    expect(getSavedPlaces(getState())).toEqual([]);
     expect(await readNotes()).toEqual([]);
   });
 

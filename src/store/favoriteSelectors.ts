@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { SavedPlace } from '../domain/savedPlace';
+import { getPlaceId, type SavedPlace } from '../domain/savedPlace';
+import { reuseEqualList } from './createBrowseSelector';
 import type { RootState } from './store';
 
 export function selectSavedPlace({ favorites }: RootState, id: string): SavedPlace | undefined {
@@ -21,12 +22,31 @@ function comparePlaces(first: SavedPlace, second: SavedPlace): number {
   return first.name === second.name ? 0 : first.name < second.name ? -1 : 1;
 }
 
-/** Newest first, then by name. */
-export const selectSavedPlaces = createSelector(
+function listPlaces(
+  favorites: Record<string, SavedPlace>,
+  waypoints: Record<string, SavedPlace>,
+): SavedPlace[] {
+  return [...Object.values(favorites), ...Object.values(waypoints)];
+}
+
+/** Keeps its identity, and so its old notes, until the order can change. A keystroke then sorts nothing. */
+const selectSortInput = createSelector(
   [
     (state: RootState) => state.favorites.favoritesBySiteId,
     (state: RootState) => state.favorites.waypointsById,
   ],
-  (favorites, waypoints): SavedPlace[] =>
-    [...Object.values(favorites), ...Object.values(waypoints)].sort(comparePlaces),
+  listPlaces,
+  reuseEqualList<SavedPlace>(
+    (first, second) =>
+      first === second || (getPlaceId(first) === getPlaceId(second) && comparePlaces(first, second) === 0),
+  ),
 );
+
+/** Newest first, then by name. */
+export const selectSavedPlaceIds = createSelector([selectSortInput], (places) =>
+  [...places].sort(comparePlaces).map(getPlaceId),
+);
+
+export function getSavedPlaces(state: RootState): SavedPlace[] {
+  return selectSavedPlaceIds(state).flatMap((id) => selectSavedPlace(state, id) ?? []);
+}

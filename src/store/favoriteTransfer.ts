@@ -5,7 +5,7 @@ import { planImport, type ImportSummary } from '../domain/gpx/planImport';
 import { serializeGpx } from '../domain/gpx/serializeGpx';
 import { getPlaceId } from '../domain/savedPlace';
 import { getDraftPlaces, STORAGE_HINT, writeNoteDrafts } from './favoritePersistence';
-import { selectSavedPlaces } from './favoriteSelectors';
+import { getSavedPlaces } from './favoriteSelectors';
 import { enqueueWrite, storePlaces } from './favoriteWriteQueue';
 import type { AppThunk, RootState } from './store';
 import { toastShown } from './toastSlice';
@@ -21,7 +21,7 @@ const mergeWaypoints = (waypoints: GpxWaypoint[]) =>
       const { changedPlaces, summary } = planImport({
         waypoints,
         sites: getState().catalog.sites,
-        savedPlaces: selectSavedPlaces(getState()),
+        savedPlaces: getSavedPlaces(getState()),
         importedAt: new Date().toISOString(),
       });
       await dispatch(storePlaces(changedPlaces));
@@ -54,7 +54,7 @@ export const importGpxFile =
 
 /** Includes notes that could not be stored, since an export may be their only copy. */
 export function getExportParts(state: RootState): GpxWaypoint[][] {
-  const places = [...selectSavedPlaces(state), ...getDraftPlaces(state)];
+  const places = [...getSavedPlaces(state), ...getDraftPlaces(state)];
   return planExport([...new Map(places.map((place) => [getPlaceId(place), place])).values()]);
 }
 

@@ -3,7 +3,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getPlaceId, type SavedPlace } from '../../domain/savedPlace';
 import { spacing } from '../../styles/metrics';
 import { Text } from '../common/Text';
 import { FavoriteRow } from './FavoriteRow';
@@ -11,8 +10,10 @@ import { FavoriteRow } from './FavoriteRow';
 /** Keeping the position would push a restored or new first row out of view. */
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
+const getKey = (id: string) => id;
+
 interface FavoriteListProps {
-  places: readonly SavedPlace[];
+  placeIds: readonly string[];
   onPlacePress(id: string): void;
 }
 
@@ -24,20 +25,20 @@ function SwipeHint() {
   );
 }
 
-export function FavoriteList({ places, onPlacePress }: FavoriteListProps) {
-  const listRef = useRef<FlashListRef<SavedPlace>>(null);
+export function FavoriteList({ placeIds, onPlacePress }: FavoriteListProps) {
+  const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
 
   const renderRow = useCallback(
-    ({ item }: { item: SavedPlace }) => <FavoriteRow place={item} onPress={onPlacePress} />,
+    ({ item }: { item: string }) => <FavoriteRow id={item} onPress={onPlacePress} />,
     [onPlacePress],
   );
 
   return (
     <FlashList
       ref={listRef}
-      data={places}
-      keyExtractor={getPlaceId}
+      data={placeIds}
+      keyExtractor={getKey}
       renderItem={renderRow}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       ListFooterComponent={SwipeHint}

@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatDate } from '../../domain/dates';
-import { getPlaceId, type SavedPlace } from '../../domain/savedPlace';
+import type { SavedPlace } from '../../domain/savedPlace';
 import { useFormattedDistance } from '../../hooks/useFormattedDistance';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectSitesById } from '../../store/browseSelectors';
 import { removePlace } from '../../store/favoritePersistence';
-import { selectIsNoteUnsaved, selectNote } from '../../store/favoriteSelectors';
+import { selectIsNoteUnsaved, selectNote, selectSavedPlace } from '../../store/favoriteSelectors';
 import { radii, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Text } from '../common/Text';
@@ -16,14 +16,13 @@ import { PlaceOverview } from './PlaceOverview';
 import { SwipeToRemove } from './SwipeToRemove';
 
 interface FavoriteRowProps {
-  place: SavedPlace;
+  id: string;
   onPress(id: string): void;
 }
 
-export const FavoriteRow = memo(function FavoriteRow({ place, onPress }: FavoriteRowProps) {
+function PlaceCard({ id, place, onPress }: FavoriteRowProps & { place: SavedPlace }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const id = getPlaceId(place);
   const site = useAppSelector((state) => selectSitesById(state).get(id));
   const distance = useFormattedDistance(site ?? place);
   const isNoteUnsaved = useAppSelector((state) => selectIsNoteUnsaved(state, id));
@@ -51,6 +50,11 @@ export const FavoriteRow = memo(function FavoriteRow({ place, onPress }: Favorit
       </Text>
     </SwipeToRemove>
   );
+}
+
+export const FavoriteRow = memo(function FavoriteRow(props: FavoriteRowProps) {
+  const place = useAppSelector((state) => selectSavedPlace(state, props.id));
+  return place && <PlaceCard {...props} place={place} />;
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({

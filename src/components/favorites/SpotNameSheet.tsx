@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { cleanName, MAX_NAME_LENGTH } from '../../domain/savedPlace';
@@ -26,7 +26,7 @@ interface SpotNameSheetProps {
 
 interface FormState {
   name: string;
-  status: 'editing' | 'saving' | 'confirmingDiscard';
+  status: 'editing' | 'saving' | 'closing';
   error?: string;
 }
 
@@ -61,17 +61,22 @@ export function SpotNameSheet({
     }
   }
 
+  // A sheet that a gesture dismisses calls the `onClose` of an earlier render, so these read no state.
+  const resumeEditing = () => setForm((form) => ({ ...form, status: 'editing' }));
   function requestClose() {
     Keyboard.dismiss();
-    if (cleanName(name) === initialName) onClose();
-    else setForm({ name, status: 'confirmingDiscard' });
+    setForm((form) => ({ ...form, status: 'closing' }));
   }
 
-  const resumeEditing = () => setForm({ name, status: 'editing' });
+  const isClosing = isOpen && status === 'closing';
+  const isEdited = cleanName(name) !== initialName;
+  useEffect(() => {
+    if (isClosing && !isEdited) onClose();
+  }, [isClosing, isEdited, onClose]);
 
   return (
     <>
-      <Sheet title={title} isOpen={isOpen && status !== 'confirmingDiscard'} onClose={requestClose}>
+      <Sheet title={title} isOpen={isOpen && !isClosing} onClose={requestClose}>
         {children}
         <View style={styles.fieldGroup}>
           <Text variant="label">Name</Text>
@@ -80,7 +85,7 @@ export function SpotNameSheet({
             aria-label="Name"
             autoCapitalize="words"
             enterKeyHint="done"
-            placeholder="Pullout by the creek"
+            placeholder="Creek pullout"
             value={name}
             onChangeText={(text) => setForm({ name: limitEdit(name, text, MAX_NAME_LENGTH), status })}
             onSubmitEditing={() => void submitName()}
@@ -89,11 +94,7 @@ export function SpotNameSheet({
         </View>
         <Button label="Save" disabled={status === 'saving'} onPress={() => void submitName()} />
       </Sheet>
-      <Sheet
-        title="Discard this name?"
-        isOpen={isOpen && status === 'confirmingDiscard'}
-        onClose={resumeEditing}
-      >
+      <Sheet title="Discard this name?" isOpen={isClosing && isEdited} onClose={resumeEditing}>
         <Text color="textSecondary">What you typed hasn’t been saved.</Text>
         <Button label="Keep editing" variant="tonal" onPress={resumeEditing} />
         <Button label="Discard" variant="destructive" onPress={onClose} />
