@@ -4,12 +4,25 @@ import { expect, test } from './support/fixtures';
 import { getSection, openPhotoViewer, SITE_NAME, waitForSections } from './support/onlineSections';
 
 const CENTER = { x: 195, y: 400 };
+const DRAG_STEP_COUNT = 80;
+const DRAG_STEP_S = 0.005;
 
-async function dragFromCenter(page: Page, deltaX: number, deltaY: number) {
-  await page.mouse.move(CENTER.x - deltaX / 2, CENTER.y - deltaY / 2);
-  await page.mouse.down();
-  await page.mouse.move(CENTER.x + deltaX / 2, CENTER.y + deltaY / 2, { steps: 12 });
-  await page.mouse.up();
+/** Sets each event's timestamp, so that the gesture's velocity does not depend on the machine's load. */
+async function dragAcrossCenter(page: Page, deltaX: number, deltaY: number) {
+  const session = await page.context().newCDPSession(page);
+  const startS = Date.now() / 1000;
+  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', stepIndex: number) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: CENTER.x + deltaX * (stepIndex / DRAG_STEP_COUNT - 0.5),
+      y: CENTER.y + deltaY * (stepIndex / DRAG_STEP_COUNT - 0.5),
+      timestamp: startS + stepIndex * DRAG_STEP_S,
+    });
+
+  await sendEvent('mousePressed', 0);
+  for (let stepIndex = 1; stepIndex <= DRAG_STEP_COUNT; stepIndex++) await sendEvent('mouseMoved', stepIndex);
+  await sendEvent('mouseReleased', DRAG_STEP_COUNT);
 }
 
 test('shows cached weather after an offline restart', async ({ page, preview }) => {
@@ -48,7 +61,7 @@ test.describe('photo viewer', () => {
 
   test('swipes to the next photo', async ({ page }) => {
     const viewer = await openPhotoViewer(page);
-    await dragFromCenter(page, -300, 0);
+    await dragAcrossCenter(page, -300, 0);
     await expect(viewer).toContainText('2 of 20');
   });
 
@@ -61,7 +74,7 @@ test.describe('photo viewer', () => {
 
   test('returns to Site Detail on a swipe down', async ({ page }) => {
     const viewer = await openPhotoViewer(page);
-    await dragFromCenter(page, 0, 300);
+    await dragAcrossCenter(page, 0, 300);
     await expect(viewer).toBeHidden();
     await expect(page.getByRole('button', { name: 'Directions' })).toBeVisible();
   });

@@ -60,11 +60,15 @@ export function createStandInServices(
           normal: () => createSampleObservation(coordinate),
           empty: () => null,
           live: () => live.weather.fetchObservation(coordinate, signal),
-          stale: () => ({
-            ...createSampleObservation(coordinate),
+          stale: async () => ({
+            ...(await createSampleObservation(coordinate)),
             observedAt: new Date(Date.now() - 5 * HOUR_MS).toISOString(),
           }),
-          partial: () => ({ ...createSampleObservation(coordinate), windKt: null, clouds: null }),
+          partial: async () => ({
+            ...(await createSampleObservation(coordinate)),
+            windKt: null,
+            clouds: null,
+          }),
         }),
       fetchForecast: (coordinate, signal) =>
         sendResponse('weather', {

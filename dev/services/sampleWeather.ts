@@ -1,13 +1,13 @@
 import type { ForecastPeriod } from '../../src/domain/forecast';
 import { COMPASS_POINTS, type Coordinate } from '../../src/domain/geo';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/lifetime';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/lifetime';
 import type { WeatherSnapshot } from '../../src/domain/weather';
 import type { WeatherAlert } from '../../src/domain/weatherAlert';
 import { createRandom } from './createRandom';
+import { readLocalNormals } from './readLocalNormals';
 
 const PERIOD_MS = 12 * HOUR_MS;
 const DAY_START_MS = 6 * HOUR_MS;
-const DAILY_RANGE_C = 14;
 
 /** Approximates the UTC offset from the longitude. */
 const getOffsetHours = ({ lon }: Coordinate) => Math.round(lon / 15);
@@ -17,28 +17,25 @@ function formatLocalTime(timeMs: number, offsetHours: number): string {
   return new Date(timeMs + offsetHours * HOUR_MS).toISOString().slice(0, 19) + offset;
 }
 
-function getSeasonalHighC(coordinate: Coordinate): number {
-  const summerFactor = -Math.cos(((Date.now() / DAY_MS - 15) / 365.25) * 2 * Math.PI);
-  return 19 - (coordinate.lat - 39) * 0.8 + summerFactor * 11 + createRandom(coordinate, 0).getNumber(-4, 4);
-}
-
-export function createSampleObservation(coordinate: Coordinate): WeatherSnapshot {
+export async function createSampleObservation(coordinate: Coordinate): Promise<WeatherSnapshot> {
+  const { highC, lowC, elevationM } = await readLocalNormals(coordinate);
   const random = createRandom(coordinate, 1);
   const localHour = (Date.now() / HOUR_MS + getOffsetHours(coordinate)) % 24;
   const nightFactor = (1 - Math.cos(((localHour - 15) / 12) * Math.PI)) / 2;
   return {
-    tempC: getSeasonalHighC(coordinate) - nightFactor * DAILY_RANGE_C,
+    tempC: highC - nightFactor * (highC - lowC),
     windKt: random.getNumber(0, 16),
     humidityPct: Math.round(random.getNumber(15, 75)),
     clouds: random.pickItem(['Clear', 'Few', 'Scattered', 'Scattered', 'Broken', 'Overcast']),
     stationName: `Sample ${random.pickItem(['Airport', 'Ranger Station', 'Summit', 'Airfield'])}`,
     stationDistanceM: random.getNumber(4000, 60_000),
-    stationElevationM: random.getNumber(900, 2000),
+    stationElevationM: elevationM === null ? null : elevationM * random.getNumber(0.75, 1.05),
     observedAt: new Date(Date.now() - random.getNumber(5, 50) * MINUTE_MS).toISOString(),
   };
 }
 
-export function createSampleForecast(coordinate: Coordinate): ForecastPeriod[] {
+export async function createSampleForecast(coordinate: Coordinate): Promise<ForecastPeriod[]> {
+  const { highC, lowC } = await readLocalNormals(coordinate);
   const random = createRandom(coordinate, 2);
   const offsetHours = getOffsetHours(coordinate);
   const firstPeriodIndex = Math.floor((Date.now() + offsetHours * HOUR_MS - DAY_START_MS) / PERIOD_MS);
@@ -47,11 +44,7 @@ export function createSampleForecast(coordinate: Coordinate): ForecastPeriod[] {
     const startMs = periodIndex * PERIOD_MS + DAY_START_MS - offsetHours * HOUR_MS;
     const isDaytime = periodIndex % 2 === 0;
     const precipitationPct = random.pickItem([0, 0, 0, 0, 0, 10, 10, 30, 60]);
-    const tempC =
-      getSeasonalHighC(coordinate) +
-      random.getNumber(-2, 3) -
-      precipitationPct / 15 -
-      (isDaytime ? 0 : DAILY_RANGE_C);
+    const tempC = highC + random.getNumber(-3, 6) - precipitationPct / 15 - (isDaytime ? 0 : highC - lowC);
     const drySky = isDaytime
       ? random.pickItem(['Sunny', 'Sunny', 'Mostly Sunny', 'Partly Sunny', 'Mostly Cloudy'])
       : random.pickItem(['Clear', 'Mostly Clear', 'Partly Cloudy']);

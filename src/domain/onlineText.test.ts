@@ -12,7 +12,7 @@ import {
 const TIME_ZONE = 'America/Denver';
 const NOW_MS = Date.parse('2026-06-15T14:15:00-06:00');
 
-/** ICU versions differ in the space before "PM". */
+/** Replaces no-break spaces. */
 const normalizeSpaces = (text) => text.replace(/\s/g, ' ');
 
 it.each([

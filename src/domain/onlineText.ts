@@ -20,6 +20,8 @@ import type { WeatherAlert } from './weatherAlert';
 /** About 2 °F of temperature difference. */
 const MIN_REPORTED_HEIGHT_FT = 500;
 
+const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
+
 export function formatMeters(distanceM: number, units: Units): string {
   return formatDistance(distanceM / METERS_PER_MILE, units);
 }
@@ -42,7 +44,7 @@ function formatDayAndTime(isoDateTime: string, timeZone: string | null, nowMs: n
   const instant = new Date(isoDateTime);
   const formatDay = (date: Date, options: Intl.DateTimeFormatOptions) =>
     date.toLocaleDateString('en-US', { ...options, timeZone: timeZone ?? undefined });
-  const time = formatTime(instant, timeZone);
+  const time = preventLineBreaks(formatTime(instant, timeZone));
   if (formatDay(instant, {}) === formatDay(new Date(nowMs), {})) return time;
   const isThisWeek = Math.abs(instant.getTime() - nowMs) < 6 * DAY_MS;
   return `${formatDay(instant, isThisWeek ? { weekday: 'short' } : { month: 'short', day: 'numeric' })} ${time}`;
@@ -60,7 +62,8 @@ export function formatObservationSource(
   if (snapshot.stationElevationM === null || site.elevationFt === null) return source;
   const heightFt = snapshot.stationElevationM / METERS_PER_FOOT - site.elevationFt;
   if (Math.abs(heightFt) < MIN_REPORTED_HEIGHT_FT) return source;
-  return `${source} and ${formatFeet(Math.round(Math.abs(heightFt) / 100) * 100, units)} ${heightFt > 0 ? 'higher' : 'lower'}`;
+  const height = formatFeet(Math.round(Math.abs(heightFt) / 100) * 100, units);
+  return `${source} and ${preventLineBreaks(height)} ${heightFt > 0 ? 'higher' : 'lower'}`;
 }
 
 /** For example "Red Flag Warning until 8 PM". */

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Wind from 'lucide-react-native/icons/wind';
@@ -13,7 +12,7 @@ import { isObservationStale, type WeatherSnapshot } from '../../domain/weather';
 import { useUnits } from '../../hooks/useUnits';
 import { spacing } from '../../styles/metrics';
 import { typography } from '../../styles/typography';
-import { Icon } from '../common/Icon';
+import { Reading } from '../common/Reading';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Skeleton, SkeletonShape } from './Skeleton';
@@ -65,25 +64,6 @@ export function Observation({ snapshot, site, nowMs }: ObservationProps) {
   );
 }
 
-function Reading({ icon, label, value }: { icon: LucideIcon; label: string; value: string | null }) {
-  return (
-    <View accessible style={styles.reading}>
-      <View style={styles.readingLabel}>
-        <Icon icon={icon} color="textSecondary" size={14} />
-        <Text variant="caption" color="textSecondary">
-          {label}
-        </Text>
-      </View>
-      <Text
-        variant={value === null ? 'body' : 'bodyStrong'}
-        color={value === null ? 'textSecondary' : 'text'}
-      >
-        {value ?? 'Not reported'}
-      </Text>
-    </View>
-  );
-}
-
 export function ObservationSkeleton() {
   return (
     <Skeleton label="Loading current conditions" style={styles.observation}>
@@ -93,7 +73,7 @@ export function ObservationSkeleton() {
       </View>
       <View style={styles.readings}>
         {['wind', 'humidity', 'clouds'].map((key) => (
-          <View key={key} style={[styles.reading, styles.readingSkeleton]}>
+          <View key={key} style={styles.readingSkeleton}>
             <SkeletonShape width={44} height={10} />
             <SkeletonShape width={64} height={12} />
           </View>
@@ -117,9 +97,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   readings: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  reading: { flexGrow: 1 },
-  readingLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  readingSkeleton: { height: READING_HEIGHT, justifyContent: 'space-around' },
+  readingSkeleton: { flexGrow: 1, height: READING_HEIGHT, justifyContent: 'space-around' },
   source: { minHeight: SOURCE_HEIGHT },
   sourceSkeleton: { justifyContent: 'space-around' },
 });

@@ -1,6 +1,6 @@
 import Bike from 'lucide-react-native/icons/bike';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TRAIL_SEARCH_RADIUS_M, type NearbyPlace } from '../../domain/nearbyPlace';
@@ -13,7 +13,7 @@ import { openInMaps } from '../../store/handOffs';
 import { onlineApi } from '../../store/onlineApi';
 import { sizes, spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
-import { Divider } from '../common/Divider';
+import { DividedList } from '../common/DividedList';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
 import { SectionCard } from '../common/SectionCard';
@@ -65,13 +65,13 @@ function TrailList({ places }: { places: NearbyPlace[] }) {
 
   return (
     <View>
-      {visiblePlaces.map(({ placeId, name, kind, lat, lon, distanceM }, index) => {
-        const { label, icon } = KINDS[kind];
-        const distance = formatMeters(distanceM, units);
-        return (
-          <Fragment key={placeId}>
-            {index > 0 && <Divider />}
+      <DividedList>
+        {visiblePlaces.map(({ placeId, name, kind, lat, lon, distanceM }) => {
+          const { label, icon } = KINDS[kind];
+          const distance = formatMeters(distanceM, units);
+          return (
             <ListRow
+              key={placeId}
               role="link"
               aria-label={`${name}, ${label}, ${distance} away. Open in maps`}
               title={name}
@@ -84,9 +84,9 @@ function TrailList({ places }: { places: NearbyPlace[] }) {
               }
               onPress={() => void dispatch(openInMaps({ name, lat, lon }))}
             />
-          </Fragment>
-        );
-      })}
+          );
+        })}
+      </DividedList>
       {visiblePlaces.length < places.length && (
         <Button
           variant="tonal"
