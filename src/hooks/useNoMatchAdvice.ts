@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from './useStore';
 const ADVICE_BY_CAUSE = {
   search: {
     title: 'No sites match your search',
-    message: 'Check the spelling, or try a state or a nearby town.',
+    message: 'Check the spelling, or look for sites near a town instead.',
     label: 'Clear search',
     action: searchTextChanged(''),
   },

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing } from '../../styles/metrics';
+import { sizes, spacing } from '../../styles/metrics';
 import type { ColorName } from '../../styles/palettes';
 import { useTheme } from '../../styles/theme';
 import { Icon } from './Icon';
@@ -41,7 +41,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[background] }, style]}
     >
       {icon && <Icon icon={icon} color={foreground} size={18} />}
-      <Text variant="button" color={foreground} style={styles.label}>
+      <Text variant="button" color={foreground} isCapped style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: sizes.button / 2,
   },
   compact: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -30,7 +30,7 @@ export function Chip({
     <Touchable {...props} style={styles.target}>
       <View style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} color={color} size={iconSizes.sm} />}
-        <Text variant="label" color={color} numberOfLines={1} isCapped={isFloating} style={styles.label}>
+        <Text variant="label" color={color} numberOfLines={1} isCapped style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSizes.sm} />}

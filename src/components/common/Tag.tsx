@@ -10,7 +10,7 @@ export function Tag({ label, tone }: { label: string; tone: ToneName }) {
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
-      <Text variant="captionStrong" color={foreground}>
+      <Text variant="captionStrong" color={foreground} isCapped>
         {label}
       </Text>
     </View>

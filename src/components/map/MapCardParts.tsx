@@ -17,7 +17,7 @@ export function MapCardHeader({ leading, title, subtitle, trailing }: MapCardHea
     <View style={styles.header}>
       {leading}
       <View style={styles.text}>
-        <Text role="heading" variant="cardTitle" isCapped>
+        <Text role="heading" variant="cardTitle" numberOfLines={3} isCapped>
           {title}
         </Text>
         <Text variant="secondary" color="textSecondary" isCapped>

@@ -3,7 +3,7 @@ import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCount } from '../../domain/units';
 import { useAppSelector } from '../../hooks/useStore';
@@ -18,6 +18,9 @@ import { OsmAttribution } from './OsmAttribution';
 /** The strip under the controls that holds the provider's logo and the attribution. */
 const ATTRIBUTION_HEIGHT = 32;
 
+/** The window height that the tab bar, the search controls and the buttons need beside an open card. */
+const MIN_FREE_HEIGHT = 400;
+
 interface MapControlsProps {
   /** The height of the open card, or 0. */
   bottomInset: number;
@@ -30,24 +33,27 @@ export function MapControls({ bottomInset, onLocate, onListSitesInView }: MapCon
   const isDenied = useAppSelector((state) => state.location.permission === 'denied');
   const isOsm = useAppSelector((state) => state.settings.preferences.mapType === 'osm');
   const [isMapTypeSheetOpen, setIsMapTypeSheetOpen] = useState(false);
+  const hasRoomForButtons = useWindowDimensions().height - bottomInset >= MIN_FREE_HEIGHT;
 
   return (
     <View style={[styles.controls, { bottom: bottomInset }]}>
-      <View style={styles.buttons}>
-        <IconButton
-          icon={Layers}
-          label="Map type"
-          variant="floating"
-          onPress={() => setIsMapTypeSheetOpen(true)}
-        />
-        <IconButton
-          icon={isDenied ? LocateOff : LocateFixed}
-          label="Locate me"
-          variant="floating"
-          color={isDenied ? 'textSecondary' : 'primary'}
-          onPress={onLocate}
-        />
-      </View>
+      {hasRoomForButtons && (
+        <View style={styles.buttons}>
+          <IconButton
+            icon={Layers}
+            label="Map type"
+            variant="floating"
+            onPress={() => setIsMapTypeSheetOpen(true)}
+          />
+          <IconButton
+            icon={isDenied ? LocateOff : LocateFixed}
+            label="Locate me"
+            variant="floating"
+            color={isDenied ? 'textSecondary' : 'primary'}
+            onPress={onLocate}
+          />
+        </View>
+      )}
       {bottomInset === 0 && (
         <Chip
           label={`${formatCount(siteCount, 'site')} in view`}

@@ -76,7 +76,9 @@ export function PinCard({ id, place, onOpenDetails }: PinCardProps) {
         {distance !== null && (
           <View style={styles.distance}>
             <Icon icon={Navigation} color="primary" size={14} />
-            <Text variant="bodyStrong">{distance}</Text>
+            <Text variant="bodyStrong" isCapped>
+              {distance}
+            </Text>
           </View>
         )}
       </View>

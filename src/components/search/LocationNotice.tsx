@@ -34,7 +34,7 @@ export function LocationNotice(props: Pick<NoticeProps, 'onDismiss' | 'isFloatin
       <Notice
         {...props}
         icon={Satellite}
-        message="Can’t get a position. Check that location is on, or try under open sky."
+        message="Can’t get a position. Try again under open sky."
         button={{ label: 'Retry', onPress: () => dispatch(requestLocation()) }}
       />
     );
