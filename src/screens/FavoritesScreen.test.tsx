@@ -111,7 +111,7 @@ describe('import', () => {
     );
 
     expect(await screen.findByLabelText('Import complete')).toHaveTextContent(
-      /1 favorite added.*1 spot saved as your own.*2 notes cut at 500 characters.*Juniper Flat Sunset ledge/,
+      /1 favorite added.*1 spot saved as your own.*2 notes cut at 500 characters.*Juniper Flat; Sunset ledge/,
     );
   });
 

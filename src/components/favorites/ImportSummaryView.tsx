@@ -54,7 +54,7 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
             title={`${formatCount(cutNoteNames.length, 'note')} cut at ${MAX_NOTE_LENGTH} characters`}
             subtitle="The full text is still in your file"
           />
-          <Text style={styles.names}>{cutNoteNames.join('\n')}</Text>
+          <Text style={styles.names}>{cutNoteNames.join('; ')}</Text>
         </Card>
       )}
     </>

@@ -27,7 +27,7 @@ export function PlaceOverview({ place, distance }: PlaceOverviewProps) {
         <StateThumbnail site={place} tone="muted" />
       ) : (
         <View style={styles.tile}>
-          <Icon icon={MapPin} color="onFavorite" size={28} />
+          <Icon icon={MapPin} color="primary" size={28} />
         </View>
       )}
       <View style={styles.text}>
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,
-    backgroundColor: colors.favorite,
+    backgroundColor: colors.primaryContainer,
   },
   text: { flex: 1 },
   factRow: {
