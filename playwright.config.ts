@@ -13,6 +13,14 @@ function findChromium(): string {
   return executablePath;
 }
 
+export const PREVIEW_SERVER = {
+  command: 'npm run dev',
+  // Port 0 takes any free port. Playwright passes the captured URL to its workers as PREVIEW_URL.
+  env: { PORT: '0' },
+  wait: { stdout: /Pinyon preview .+ at (?<preview_url>\S+)/ },
+  timeout: 900_000,
+};
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -37,13 +45,5 @@ export default defineConfig({
       use: { deviceScaleFactor: 2 },
     },
   ],
-  webServer: process.env.PREVIEW_URL
-    ? undefined
-    : {
-        command: 'npm run dev',
-        // Port 0 takes any free port. Playwright passes the captured URL to its workers as PREVIEW_URL.
-        env: { PORT: '0' },
-        wait: { stdout: /Pinyon preview .+ at (?<preview_url>\S+)/ },
-        timeout: 900_000,
-      },
+  webServer: process.env.PREVIEW_URL ? undefined : PREVIEW_SERVER,
 });

@@ -28,8 +28,17 @@ async function probePort(port: number): Promise<number> {
   return address.port;
 }
 
+/** Passes this script's own arguments on to Expo, such as `--no-dev --minify` for a production bundle. */
 function startExpo(port: number): void {
-  const expoArguments = ['start', __dirname, '--web', '--localhost', '--port', String(port)];
+  const expoArguments = [
+    'start',
+    __dirname,
+    '--web',
+    '--localhost',
+    '--port',
+    String(port),
+    ...process.argv.slice(2),
+  ];
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'inherit', 'inherit'],

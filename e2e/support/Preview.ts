@@ -40,13 +40,19 @@ export class Preview {
     await this.waitForLaunch();
   }
 
-  /** Relaunches with the same settings and empty storage. */
-  async resetStorage(): Promise<void> {
+  /** Leaves the app and empties its storage. */
+  async clearStorage(): Promise<void> {
     const url = this.page.url();
     // Leaving the app first ensures that it writes nothing after the reset.
     await this.page.goto('about:blank');
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Storage.clearDataForOrigin', { origin: new URL(url).origin, storageTypes: 'all' });
+  }
+
+  /** Relaunches with the same settings and empty storage. */
+  async resetStorage(): Promise<void> {
+    const url = this.page.url();
+    await this.clearStorage();
     await this.page.goto(url);
     await this.waitForLaunch();
   }
