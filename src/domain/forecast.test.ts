@@ -19,7 +19,7 @@ const PERIODS = [
 const getDaysAt = (localTime) => getForecastDays(PERIODS, Date.parse(`2026-06-${localTime}:00:00-06:00`));
 
 it.each([
-  ['15T03', ['Tonight', 'Today', 'Tuesday']],
+  ['15T03', ['Overnight', 'Today', 'Tuesday']],
   ['15T12', ['Today', 'Tuesday']],
   ['15T23', ['Tonight', 'Tuesday']],
   ['16T07', ['Today']],

@@ -23,8 +23,10 @@ export type ForecastPeriod = z.infer<typeof forecastPeriodSchema>;
 export interface ForecastDay {
   /** The local date, `YYYY-MM-DD`, on which the day starts or the night began. */
   date: string;
-  /** "Today", "Tonight" or a weekday. */
+  /** "Today", "Tonight", "Overnight" or a weekday. */
   name: string;
+  shortName: string;
+  nightName: string;
   day: ForecastPeriod | null;
   night: ForecastPeriod | null;
   /** The day, or the night when the day has ended. */
@@ -45,10 +47,16 @@ function getPeriodDate(period: ForecastPeriod): string {
   return formatIsoDate(getLocalStartMs(period) - (period.isDaytime ? 0 : 12 * HOUR_MS));
 }
 
-function getDayName(firstPeriod: ForecastPeriod, date: string, nowMs: number): string {
+function getDayNames(firstPeriod: ForecastPeriod, date: string, nowMs: number) {
   const utcOffsetMs = getLocalStartMs(firstPeriod) - Date.parse(firstPeriod.startTime);
-  if (date <= formatIsoDate(nowMs + utcOffsetMs)) return firstPeriod.isDaytime ? 'Today' : 'Tonight';
-  return WEEKDAY_NAMES[new Date(date).getUTCDay()] ?? date;
+  const today = formatIsoDate(nowMs + utcOffsetMs);
+  if (date > today) {
+    const weekday = WEEKDAY_NAMES[new Date(date).getUTCDay()] ?? date;
+    return { shortName: weekday.slice(0, 3), name: weekday, nightName: `${weekday} night` };
+  }
+  const nightName = date < today ? 'Overnight' : 'Tonight';
+  const name = firstPeriod.isDaytime ? 'Today' : nightName;
+  return { shortName: name, name, nightName };
 }
 
 /** Groups the periods that have not ended into at most seven days. */
@@ -62,10 +70,9 @@ export function getForecastDays(periods: readonly ForecastPeriod[], nowMs: numbe
       const night = day === null ? firstPeriod : nextPeriod?.isDaytime === false ? nextPeriod : null;
       const chances = [day, night].flatMap((period) => period?.precipitationPct ?? []);
       const date = getPeriodDate(firstPeriod);
-      const name = getDayName(firstPeriod, date, nowMs);
       return {
         date,
-        name,
+        ...getDayNames(firstPeriod, date, nowMs),
         day,
         night,
         firstPeriod,

@@ -10,9 +10,8 @@ import { createThemedStyles } from '../../styles/theme';
 import { Text } from '../common/Text';
 import { SkyIcon } from './SkyIcon';
 
-export function ForecastDetail({ day: { name, day, night } }: { day: ForecastDay }) {
+export function ForecastDetail({ day: { name, nightName, day, night } }: { day: ForecastDay }) {
   const styles = useStyles();
-  const nightName = name === 'Today' || name === 'Tonight' ? 'Tonight' : `${name} night`;
   return (
     <View aria-live="polite" style={styles.detail}>
       {day && <PeriodDetail name={name} period={day} />}

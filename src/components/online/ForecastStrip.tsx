@@ -34,12 +34,7 @@ export function ForecastStrip({ days }: { days: ForecastDay[] }) {
 
   return (
     <View style={styles.forecast}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.columns}
-      >
+      <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.columns}>
         {days.map((day) => (
           <DayColumn
             key={day.date}
@@ -65,7 +60,7 @@ interface DayColumnProps {
 function DayColumn({ day, weekRange, isSelected, onPress }: DayColumnProps) {
   const styles = useStyles();
   const units = useUnits();
-  const { name, firstPeriod, precipitationPct } = day;
+  const { name, shortName, firstPeriod, precipitationPct } = day;
   const formatPeriod = (period: ForecastPeriod | null) =>
     typeof period?.tempC === 'number' ? `${formatDegrees(period.tempC, units)}°` : null;
   const high = formatPeriod(day.day);
@@ -90,7 +85,7 @@ function DayColumn({ day, weekRange, isSelected, onPress }: DayColumnProps) {
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'primary' : 'textSecondary'}
       >
-        {name.startsWith('To') ? name : name.slice(0, 3)}
+        {shortName}
       </Text>
       <SkyIcon
         condition={parseSkyCondition(firstPeriod.shortForecast)}
@@ -137,14 +132,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   forecast: { gap: spacing.sm },
   // The strip reaches the card's edges, so that a column cut off by a narrow screen suggests scrolling.
   scroller: { marginHorizontal: -spacing.lg },
-  columns: { flexGrow: 1, paddingHorizontal: spacing.md },
+  columns: { flexGrow: 1, paddingHorizontal: spacing.xs },
   column: {
     minWidth: sizes.touchTarget,
     minHeight: COLUMN_HEIGHT,
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
     borderRadius: radii.tile,

@@ -51,14 +51,20 @@ export function WeatherAlerts({ alerts, state, timeZone, nowMs }: WeatherAlertsP
             color={hasFailed ? 'warning' : 'primary'}
             size={ICON_SIZE}
           />
-          <Text variant="label" color={hasFailed ? 'warning' : 'textSecondary'} style={styles.title}>
-            {hasFailed ? 'Couldn’t check for new alerts' : 'No active alerts'}
-          </Text>
-          {!hasFailed && state.fetchedAtMs !== undefined && (
-            <Text variant="caption" color="textSecondary" isCapped>
-              as of {formatTime(new Date(state.fetchedAtMs), timeZone)}
+          <View style={styles.statusText}>
+            <Text
+              variant="label"
+              color={hasFailed ? 'warning' : 'textSecondary'}
+              style={styles.statusMessage}
+            >
+              {hasFailed ? 'Couldn’t check for new alerts' : 'No active alerts'}
             </Text>
-          )}
+            {!hasFailed && state.fetchedAtMs !== undefined && (
+              <Text variant="caption" color="textSecondary">
+                as of {formatTime(new Date(state.fetchedAtMs), timeZone)}
+              </Text>
+            )}
+          </View>
         </View>
       )}
     </View>
@@ -110,6 +116,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  statusText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  statusMessage: { flexShrink: 1 },
   title: { flex: 1 },
   details: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));
