@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -62,9 +62,15 @@ export function Sheet({ title, isOpen, onClose, footer, children }: SheetProps) 
     }
   }, [isOpen]);
 
+  // A gesture calls the `onDismiss` of an earlier render, so the handler reads the current props from a ref.
+  const propsRef = useRef({ isOpen, onClose });
+  useLayoutEffect(() => {
+    propsRef.current = { isOpen, onClose };
+  });
+
   function handleDismiss() {
     setIsMounted(false);
-    if (isOpen) onClose();
+    if (propsRef.current.isOpen) propsRef.current.onClose();
   }
 
   if (!isMounted) return null;

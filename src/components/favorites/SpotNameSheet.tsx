@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { cleanName, MAX_NAME_LENGTH } from '../../domain/savedPlace';
@@ -61,18 +61,14 @@ export function SpotNameSheet({
     }
   }
 
-  // A sheet that a gesture dismisses calls the `onClose` of an earlier render, so these read no state.
-  const resumeEditing = () => setForm((form) => ({ ...form, status: 'editing' }));
   function requestClose() {
     Keyboard.dismiss();
-    setForm((form) => ({ ...form, status: 'closing' }));
+    if (cleanName(name) === initialName) onClose();
+    else setForm({ name, status: 'closing' });
   }
 
+  const resumeEditing = () => setForm({ name, status: 'editing' });
   const isClosing = isOpen && status === 'closing';
-  const isEdited = cleanName(name) !== initialName;
-  useEffect(() => {
-    if (isClosing && !isEdited) onClose();
-  }, [isClosing, isEdited, onClose]);
 
   return (
     <>
@@ -94,7 +90,7 @@ export function SpotNameSheet({
         </View>
         <Button label="Save" disabled={status === 'saving'} onPress={() => void submitName()} />
       </Sheet>
-      <Sheet title="Discard this name?" isOpen={isClosing && isEdited} onClose={resumeEditing}>
+      <Sheet title="Discard this name?" isOpen={isClosing} onClose={resumeEditing}>
         <Text color="textSecondary">What you typed hasn’t been saved.</Text>
         <Button label="Keep editing" variant="tonal" onPress={resumeEditing} />
         <Button label="Discard" variant="destructive" onPress={onClose} />

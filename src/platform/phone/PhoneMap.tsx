@@ -14,7 +14,7 @@ import { toLatLng, toNativeCamera } from './map/mapGeometry';
 import { MAX_OUTLINE_Z_INDEX, OutlineLayer } from './map/OutlineLayer';
 import { phoneMarkerHost, ScreenReaderContext } from './map/phoneMarkers';
 import { ROADMAP_STYLES } from './map/roadmapStyles';
-import { useMapCamera } from './map/useMapCamera';
+import { useNativeCamera } from './map/useNativeCamera';
 import { useScreenReaderEnabled } from './map/useScreenReaderEnabled';
 import { TILE_CACHE_DIRECTORY } from './tileCache';
 
@@ -54,7 +54,7 @@ export function PhoneMap(props: MapViewProps) {
   const [readyAttempt, setReadyAttempt] = useState<number | null>(null);
   const isReady = readyAttempt === attempt;
   const { mapRef, camera, viewport, mapPadding, restoreCamera, handleLayout, handleRegionChangeComplete } =
-    useMapCamera({
+    useNativeCamera({
       ...props,
       isReady,
     });

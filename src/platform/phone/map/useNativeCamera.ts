@@ -22,7 +22,7 @@ type MapCameraOptions = Pick<MapViewProps, 'ref' | 'initialCamera' | 'bottomInse
 };
 
 /** Translates between the app's camera, which refers to the whole view, and the padded native camera. */
-export function useMapCamera({
+export function useNativeCamera({
   ref,
   initialCamera,
   bottomInset,
