@@ -7,7 +7,7 @@ export const PHONE_FRAME_NAME = 'phone';
 export const isInPhoneFrame = window.name === PHONE_FRAME_NAME;
 
 /** The window whose URL holds the settings. The panel and the framed app share it. */
-export const pageWindow = isInPhoneFrame ? window.parent : window;
+const pageWindow = isInPhoneFrame ? window.parent : window;
 
 export function getSettings(): PreviewSettings {
   return parseSettings(pageWindow.location.search);

@@ -17,7 +17,7 @@ export const MONTH_NAMES = [
 
 export const COMFORTABLE_MIN_HIGH_F = 60;
 export const COMFORTABLE_MAX_HIGH_F = 85;
-export const FREEZING_POINT_F = 32;
+const FREEZING_POINT_F = 32;
 
 /** Returns a mask in which bit `n` is set when month `n` (0 is January) is comfortable. */
 export function getComfortableMonthMask(climate: Climate | null): number {

@@ -17,7 +17,7 @@ export interface Bounds {
 export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
-export const EARTH_RADIUS_MI = 3958.8;
+const EARTH_RADIUS_MI = 3958.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the haversine distance in miles. */
