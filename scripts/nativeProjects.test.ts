@@ -61,6 +61,11 @@ describe('native projects', () => {
     ]);
   });
 
+  it('iOS allows no cleartext traffic', () => {
+    const plist = readText('ios/Pinyon/Info.plist');
+    expect(findCaptures(plist, /<key>NSAllows\w+<\/key>\s*<(\w+)\/>/g)).toEqual(['false', 'false']);
+  });
+
   it.each([
     ['values', lightPalette],
     ['values-night', darkPalette],
@@ -133,5 +138,32 @@ describe('write-maps-key.sh', () => {
     writeFileSync(path.join(projectRoot, '.env'), 'GOOGLE_MAPS_IOS_API_KEY=file-key\n');
     runBuildPhase({ GOOGLE_MAPS_IOS_API_KEY: 'shell-key' });
     expect(readText(outputPath)).toBe('shell-key');
+  });
+});
+
+describe('allow-development-server.sh', () => {
+  let toolDirectory;
+
+  // The stand-in for macOS's plutil prints its arguments.
+  beforeEach(() => {
+    toolDirectory = mkdtempSync(path.join(tmpdir(), 'pinyon-tools-'));
+    writeFileSync(path.join(toolDirectory, 'plutil'), '#!/bin/sh\nprintf %s "$*"\n', { mode: 0o755 });
+  });
+
+  afterEach(() => rmSync(toolDirectory, { recursive: true }));
+
+  it.each([
+    ['Debug', '-replace NSAppTransportSecurity.NSAllowsLocalNetworking -bool YES Pinyon.app/Info.plist'],
+    ['Release', ''],
+  ])('in a %s build passes plutil the arguments %j', (configuration, expectedArguments) => {
+    const { status, stdout } = spawnSync('ios/scripts/allow-development-server.sh', {
+      encoding: 'utf8',
+      env: {
+        PATH: toolDirectory,
+        CONFIGURATION: configuration,
+        SCRIPT_INPUT_FILE_0: 'Pinyon.app/Info.plist',
+      },
+    });
+    expect([status, stdout]).toEqual([0, expectedArguments]);
   });
 });
