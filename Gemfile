@@ -1,6 +1,6 @@
 source 'https://rubygems.org'
 
-ruby '>= 2.6.10'
+ruby '>= 2.7'
 
 # The excluded versions break `pod install` with React Native.
 gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'
