@@ -6,6 +6,7 @@ const freeSite = buildRecord('osm', { feeFlag: 'free' });
 const namelessSite = { ...freeSite, name: undefined };
 const buildFeeSite = (distanceM: number) =>
   buildRecord('usfsInventory', { feeFlag: 'charged', position: getPositionAt(distanceM) });
+const distantNamesake = buildRecord('blmPoints', { feeFlag: 'free', position: getPositionAt(3000) });
 const locateInIdaho = () => ({ state: 'ID', country: 'US' });
 
 it.each<[string, Place[]]>([
@@ -21,6 +22,11 @@ it.each<[string, Place[]]>([
   ['nameless without road access', [[namelessSite]]],
   ['beside a fee or closed site', [[freeSite], [buildFeeSite(150)]]],
   ['bad coordinates', [[freeSite], [{ ...freeSite, name: 'Pika Campground' }]]],
+  ['duplicate of an agency site', [[freeSite], [distantNamesake]]],
+  [
+    'nameless without road access',
+    [[{ ...namelessSite, accessSignals: ['nearRoad', 'backcountry'], facts: { rvs: false } }]],
+  ],
   ['closed', [[{ ...freeSite, exclusion: 'closed' }]]],
 ])('drops a free site as "%s"', (reason, places) => {
   expect(selectCampsites(places, locateInIdaho).droppedPlaces).toContainEqual({ place: places[0], reason });

@@ -4,9 +4,11 @@ import { findExclusion } from './classify/findExclusion';
 import type { Jurisdiction } from './enrich/jurisdiction';
 import { extractFacts, type PlaceFacts } from './extract/extractFacts';
 import { choosePosition } from './join/choosePosition';
+import { compareNames } from './join/compareNames';
+import { getNameTokens } from './names/cleanName';
 import { getPlaceName } from './names/nameSite';
 import { createPointIndex } from './pointIndex';
-import type { ExclusionReason, Place, SourceRecord } from './sourceRecord';
+import type { Dataset, ExclusionReason, Place, SourceRecord } from './sourceRecord';
 
 /** A place that passed every rule. */
 export interface Campsite extends Jurisdiction {
@@ -34,9 +36,21 @@ const COINCIDENT_RADIUS_M = 5;
 /** A fee or closed site this close may be the same place under another name. An undated tag gets the wider margin. */
 const CONFLICT_RADIUS_M = { agency: 100, community: 200 };
 
-function hasSignOfRoadAccess({ accessMode, accessSignals }: PlaceFacts): boolean {
+/** A site known only from `SECONDARY_DATASETS`, this close to an agency site of its name, is a second pin for it. */
+const NAMESAKE_RADIUS_M = 5000;
+const SECONDARY_DATASETS: Dataset[] = [
+  'osm',
+  'blmFacilities',
+  'ridbFacilities',
+  'ridbSummaries',
+  'usfsArchive',
+  'blmAmenities',
+];
+
+function hasSignOfRoadAccess({ accessMode, accessSignals, allowsRvs }: PlaceFacts): boolean {
   if (accessMode !== null) return accessMode === 'drive' || accessMode === 'highClearance';
-  return accessSignals.has('nearRoad') && !accessSignals.has('backcountry');
+  // Mappers also tag roadside spots as backcountry, but not those that they close to vehicles.
+  return accessSignals.has('nearRoad') && !(accessSignals.has('backcountry') && allowsRvs === false);
 }
 
 function evaluatePlace(place: Place, locateJurisdiction: LocateJurisdiction): Campsite | ExclusionReason {
@@ -55,6 +69,15 @@ function evaluatePlace(place: Place, locateJurisdiction: LocateJurisdiction): Ca
   return { place, name, position, ...jurisdiction, feeEvidence: fee.evidence, facts };
 }
 
+function isSecondary({ place }: Campsite): boolean {
+  return place.every(({ dataset }) => SECONDARY_DATASETS.includes(dataset));
+}
+
+function isNamesake(first: Campsite, second: Campsite): boolean {
+  if (first.name === null || second.name === null) return false;
+  return ['same', 'similar'].includes(compareNames(getNameTokens(first.name), getNameTokens(second.name)));
+}
+
 /** Returns the checks of a candidate against its neighbours. */
 function createConflictFinder(
   candidates: readonly Campsite[],
@@ -67,9 +90,17 @@ function createConflictFinder(
       .flatMap(({ place }) => place),
     (record) => (record.dataset === 'blmAmenities' ? null : record.position),
   );
-  return ({ position, feeEvidence }) => {
+  return (candidate) => {
+    const { position, feeEvidence } = candidate;
     // Of two separate places with the same coordinates at least one is misplaced, and nothing says which.
     if (findCandidates(position, COINCIDENT_RADIUS_M).length > 1) return 'bad coordinates';
+    const isDuplicate =
+      isSecondary(candidate) &&
+      findCandidates(position, NAMESAKE_RADIUS_M).some(
+        ({ item }) =>
+          !isSecondary(item) && getEvidenceType(item.feeEvidence) === 'agency' && isNamesake(candidate, item),
+      );
+    if (isDuplicate) return 'duplicate of an agency site';
     const radiusM = CONFLICT_RADIUS_M[getEvidenceType(feeEvidence)];
     return findUnavailable(position, radiusM).length > 0 ? 'beside a fee or closed site' : undefined;
   };

@@ -31,6 +31,7 @@ export type ExclusionReason =
   | 'event camp'
   | 'closed'
   | 'beside a fee or closed site'
+  | 'duplicate of an agency site'
   | 'bad coordinates'
   | 'nameless without road access';
 
@@ -40,15 +41,15 @@ export type ExclusionReason =
  */
 export type FeeClaim = 'free' | 'unconfirmedFree' | 'corroboratesFree' | 'likelyCharged' | 'charged';
 
-/** `backcountry` means off the road network, by foot or by water. */
+/** `backcountry` means off the road network, by foot or by water. `possibleShore` leaves both open. */
 export type AccessSignal =
   | 'boatOnly'
   | 'hikeOnly'
   | 'backcountry'
   | 'mentionsBoatAccess'
   | 'mentionsHikeAccess'
-  | 'islandName'
-  | 'shoreName'
+  | 'island'
+  | 'possibleShore'
   | 'walkIn'
   | 'highClearance'
   | 'vehicleFacts'
@@ -64,6 +65,7 @@ export interface StatedFacts {
   water?: boolean;
   toilets?: boolean;
   bigRig?: boolean;
+  rvs?: boolean;
   tent?: boolean;
   pets?: boolean;
   fire?: boolean;

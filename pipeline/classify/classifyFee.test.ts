@@ -22,6 +22,7 @@ it.each([
   ['an inventory flag alone', [unconfirmedFlag]],
   ['a 2016 page alone', [freeIn2016]],
   ['an undated tag against an old price', [freeTag, pricedIn2016]],
+  ['an undated tag against a silent Recreation.gov listing', [buildRecord('ridbSummaries'), freeTag]],
   ['OpenStreetMap prose', [buildRecord('osm', { text: { description: 'Camping is free here.' } })]],
 ])('finds no evidence in %s', (_, place) => {
   expect(classifyFee(place).status).toBe('no evidence of being free');

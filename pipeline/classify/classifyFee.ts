@@ -34,6 +34,9 @@ export function classifyFee(place: Place): FeeVerdict {
   if (findRecord('likelyCharged')) return { status: 'no evidence of being free' };
 
   const confirmedRecord = (freeRecord ?? findRecord('corroboratesFree')) && findRecord('unconfirmedFree');
-  const evidence = confirmedRecord ?? freeRecord;
+  // An undated tag is not enough for a campground that Recreation.gov lists without calling it free.
+  const isUnconfirmedListing =
+    place.some(({ publisher }) => publisher === 'Recreation.gov') && !findRecord('corroboratesFree');
+  const evidence = confirmedRecord ?? (isUnconfirmedListing ? undefined : freeRecord);
   return evidence ? { status: 'free', evidence } : { status: 'no evidence of being free' };
 }

@@ -2,7 +2,7 @@ import { anyOf } from '../anyOf';
 import { hasSentence, splitSentences } from '../extract/sentences';
 
 const PRICE =
-  /\$ ?(?!0+(?:\.0+)?(?![.\d]*[1-9]))\.?\d|\b[1-9]\d*(?:\.\d\d)? (?:dollars|per night|\/ ?night)/i;
+  /\$ ?(?!0+(?:\.0+)?(?![.\d]*[1-9]))\.?\d|\b[1-9]\d*(?:\.\d\d)? (?:dollars|per night|\/ ?night)|\b[1-9]\d*\$/i;
 const BARE_FREE = /^(?:no|none|free|\$?0(?:\.00)?)(?:\.|$)/i;
 const FREE_STATEMENT =
   /\bnon?[ -](?:(?:camping|overnight|use|user|recreation|nightly|campground|permits?|passes|day use|or|and),? )*(?:fees?|charge|cost)\b(?: (?:or|and) (?:pass(?:es)?|permits?))?(?: (?:is |are )?(?:being |currently )?(?:charged|collected|assessed))?|\b(?:camping fees?: |fee[ -])?(?<!-|weed )free\b(?: of charge)?|\$0(?:\.00)?|\bnot a fee site|\bfees are not collected|\bnot charging any use fees/gi;
@@ -20,7 +20,7 @@ const UNRELATED_FEE_SENTENCE = anyOf(
 const CHARGE_WORD =
   /\b(?:fees?|pass(?:es)?|pay(?:ment)?|paid|rates?|pric(?:e|es|ing)|charge[ds]?|refunds?|discounts?|sno-park)\b/i;
 const SEASONAL_CONDITION =
-  /\b(?:after|until|when|during|off[ -]season|winter|(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)(?:[a-z]*\.?) \d)/i;
+  /\b(?:after|until|when(?! using)|during|off[ -]season|winter|(?:jan|feb|mar|apr|jun|jul|aug|sep|oct|nov|dec)(?:[a-z]*\.?) \d)/i;
 
 /** Classifies a fee field. Any mention of payment that a statement of being free does not explain counts as a charge. */
 export function classifyFeeText(feeText: string): 'free' | 'charged' | undefined {
@@ -59,6 +59,11 @@ const PROSE_FREE = anyOf(
   /\bthere (?:is|are) no (?:camping |use )?(?:fees?|charge) (?:to camp|for camping|to use this|for this|at this)/,
   /\bno fees? for (?:camping|staying)/,
   /\bcamping is free\b/,
+  /\bthere are no fees(?:$| with \d)/,
+  /\bno fees are charged$/,
+  /\b(?:site|campground) has no fee\b/,
+  /\bfree-use\b.{0,20}\bcampground/,
+  /^no fee (?:\w+ )?campsites$/,
 );
 
 /** Classifies descriptive text, in which only an unambiguous sentence about the site's own fee counts. */

@@ -17,12 +17,13 @@ const EXCLUDED_NAMES = {
   closed: /\b(?:closed|decommissioned|abandoned|former|historic camp)\b/i,
   'group only': /\bgroup\b|\borganization(?:al)?\b/i,
   'private or youth camp':
-    /\b(?:scouts?|youth|YMCA|4-H|bible|church camp|private|members|employee|staff|host ?site|outfitters?|administrative|volunteers?)\b/i,
+    /\b(?:scouts?(?! (?:beach|point|lake|creek))|youth|YMCA|4-H|bible|church camp|private|members|employee|staff|host ?site|outfitters?|administrative|volunteers?)\b/i,
   'not a campsite':
     /\b(?:rest (?:area|stop)|casino|walmart|truck stop|travel (?:center|plaza)|homeless|encampment$|dump station|mobile home|cabela|RV sales|parts &|coffee|retreat$|test site|info site|unloading area)/i,
   'whole area or route': anyOf(
     /\b(?:district|byway|backway|field office|WSA|corridor|system|scenic river|state (?:park|forest))$/,
     /^plan your visit/,
+    /\b(?:mountains|mtns\.?)$/,
     /\b(?:wilderness|wilderness (?:study )?area|national (?:forest|monument|grassland))$/,
   ),
 } satisfies Partial<Record<ExclusionReason, RegExp>>;
@@ -43,7 +44,7 @@ const CLOSURE = anyOf(
   /\bmight be closed/,
 );
 const PARTIAL_OR_SEASONAL_CLOSURE =
-  /\b(?:winter|snow|season(?:al|ally)?|each year|annually|every year|if|when|may be|motor\w*|vehicles|ATVs?|OHVs?|shooting|hunting|fishing|dump station|toilets?|restrooms?|office|caves?|loop|boat (?:ramp|launch)|water system|(?:from|between) \w+ \d|(?:nov|dec|oct)\w*)\b/i;
+  /\b(?:winter|snow|season(?:al|ally)?|each year|annually|every year|if|when|may be|motor\w*|vehicles|ATVs?|OHVs?|shooting|hunting|fishing|dump station|toilets?|restrooms?|office|caves?|loop|dock|sites? number|boat (?:ramp|launch)|water system|(?:from|between) \w+ \d|(?:nov|dec|oct)\w*)\b/i;
 const CAMPING_BAN = anyOf(
   /\bday[ -]use (?:area |site )?only/,
   /\bonly (?:for )?day[ -]use/,
@@ -55,21 +56,27 @@ const CAMPING_BAN = anyOf(
 const PARTIAL_CAMPING_BAN = anyOf(
   /\b(?:there is (?:also )?a day|one|two|\d+) (?:\w+ )?(?:sites?|units?|tables?)\b/,
   /\bthere is (?:also )?a day/,
-  /\b(?:also|beach|shelter|pavilion|boat launch|campground and|miles?)\b/,
+  /\b(?:also|beach|shelter|pavilion|cabin|portion|boat launch|campground and|miles?)\b/,
 );
 const GROUP_ONLY = anyOf(
   /\bgroups? (?:use |camping )?only/,
   /\bmembers only/,
   /\bthis (?:is a )?group (?:camp|site)/,
-  /^group camp ?site$/,
+  /^group camp ?(?:site|ground)$|^(?:\w+ ){1,3}group campground and pavil/,
 );
 const CAMPSITE_DESCRIPTION = anyOf(
-  /\b(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|several) (?:[\w-]+ ){0,2}camp(?:ing )? ?(?:sites?|units)\b/,
+  /\b(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|several) (?:[\w-]+ ){0,2}camp(?:ing |\/picnic )? ?(?:sites?|units|spots)\b/,
   /\b(?:this|the) (?:[\w-]+ ){0,2}campground (?:is|has|offers)/,
   /\bcampsites (?:are|with|have)\b/,
+  /\b(?:this is|it has|site features) an? (?:\w+,? ){0,3}(?:camping area|campsite)\b/,
+  /\bpicnic and(?:\/or)? camping (?:recreation site|sites)\b/,
+  /\bstaging area\b.{0,40}\bavailable for camping/,
+  /^primitive camping is available and includes\b/,
 );
+const LARGE_ACREAGE = /\b\d{1,3},\d{3}[ -]acres?\b/i;
+const ACREAGE_OF_OTHER_PLACE = /\b(?:lake|reservoir|fire|forest|wilderness|within|adjacent|near\w*)\b/i;
 const AREA_NAME =
-  /\b(?:river|mountains|hills|trails?|corridor|monument|conservation area|management area|natural area|scenic area|desert|dunes|badlands|valley|canyon|peaks?|plateau|islands|ACEC|SRMA|OHV|vehicle area|environmental concern)\b(?! (?:recreation|rec) site)/i;
+  /\b(?:river|mountains|hills|trails?|corridor|monument|conservation area|management area|natural area|scenic area|desert|dunes|badlands|valley|canyon|peaks?|plateau|islands|ACEC|SRMA|OHV|vehicle area|environmental concern)\b(?! (?:recreation site|rec site|staging area|overlook))/i;
 
 function findTextExclusion(record: SourceRecord): ExclusionReason | undefined {
   const { fee, stayLimit, season, directions } = record.text;
@@ -100,10 +107,27 @@ function isYouthCampName(place: Place): boolean {
     (record) =>
       record.dataset === 'osm' &&
       hasProperName(record) &&
-      /^Camp /.test(record.name ?? '') &&
+      /^Camp (?!Creek|Lake)/.test(record.name ?? '') &&
       !record.accessSignals?.includes('backcountry') &&
       !record.landType?.match(/BLM|USFS/),
   );
+}
+
+/** A page that gives its size in thousands of acres describes an area, unless a record names or types a camp. */
+function isLargeArea(records: Place): boolean {
+  const hasCampRecord = records.some(
+    ({ name = '', kind }) => CAMP_NAME.test(name) || kind === 'campground' || kind === 'recreationSite',
+  );
+  return (
+    !hasCampRecord && hasSentence(records[0]?.text.description ?? '', LARGE_ACREAGE, ACREAGE_OF_OTHER_PLACE)
+  );
+}
+
+/** A flag that denies individual camping yields to an agency record that lists individual camping at the same place. */
+function getFlaggedExclusion({ exclusion }: SourceRecord, records: Place): ExclusionReason | undefined {
+  const hasIndividualCamping = records.some((record) => record.dataset !== 'osm' && record.kind);
+  const deniesIndividualCamping = exclusion === 'group only' || exclusion === 'not a campsite';
+  return deniesIndividualCamping && hasIndividualCamping ? undefined : exclusion;
 }
 
 /** Returns why a free place is not a public overnight campsite, or undefined when it is one. */
@@ -115,9 +139,15 @@ export function findExclusion(place: Place): ExclusionReason | undefined {
 
   const reason =
     findNameExclusion(speakingRecords[0]?.name ?? '') ??
-    speakingRecords.map((record) => record.exclusion ?? findTextExclusion(record)).find(Boolean) ??
-    currentRecords.find((record) => record.exclusion && record.feeFlag === 'free')?.exclusion;
+    speakingRecords
+      .map((record) => getFlaggedExclusion(record, currentRecords) ?? findTextExclusion(record))
+      .find(Boolean) ??
+    currentRecords
+      .filter(({ feeFlag }) => feeFlag === 'free')
+      .map((record) => getFlaggedExclusion(record, currentRecords))
+      .find(Boolean);
   if (reason) return reason;
+  if (isLargeArea(currentRecords)) return 'whole area or route';
   if (isYouthCampName(place)) return 'private or youth camp';
 
   const bcRecords = currentRecords.filter(({ dataset }) => dataset === 'bc');

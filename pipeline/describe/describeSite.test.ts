@@ -23,7 +23,7 @@ it.each<[Partial<DescriptionInput>, string]>([
   ],
   [
     { waterBodyName: 'Pika River', trees: ['aspen', 'fir'] },
-    'It sits beside the Pika River, among aspen and fir trees.',
+    'beside the Pika River on BLM land south of Pika. It sits among aspen and fir trees.',
   ],
   [
     { toilets: true, toiletType: 'vault', water: false },
@@ -32,8 +32,13 @@ it.each<[Partial<DescriptionInput>, string]>([
   [{ toilets: false, water: false }, 'It has no toilet or drinking water'],
   [
     { accessMode: 'highClearance', roadConditions: ['rough'] },
-    'The road in is rough, and calls for a high-clearance vehicle.',
+    'The road in is rough and calls for a high-clearance vehicle.',
   ],
+  [{ waterBodyName: 'Pika Fork Creek' }, 'A campground beside Pika Fork Creek'],
+  [{ isShaded: true, characters: ['quiet'] }, 'A quiet, shaded campground'],
+  [{ activities: ['fishing', 'hiking'] }, "There's fishing and hiking in the area."],
+  [{ accessMode: 'drive', allowsRvs: true }, 'RVs are allowed.'],
+  [{ accessSignals: new Set(['backcountry']) }, 'Expect to arrive on foot or by water.'],
   [{ accessMode: 'boat' }, 'You reach it by water.'],
   [{ season: 'May to October' }, 'The usual season runs from May to October.'],
   [{ notices: ['packOut'] }, 'Take your trash out with you.'],

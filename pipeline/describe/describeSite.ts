@@ -7,6 +7,7 @@ import type { AccessSignal, SiteKind } from '../sourceRecord';
 export type DescriptionInput = PlaceFacts &
   Pick<Site, 'landType' | 'nearestTown'> & { areaName: string | null };
 
+const MAX_ADJECTIVES = 2;
 const MAX_LISTED_TREES = 2;
 const MAX_LISTED_ACTIVITIES = 4;
 const SMALL_NUMBERS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
@@ -36,6 +37,8 @@ const TERRAIN_PHRASES: Record<Terrain, string> = {
 };
 
 const NOTICE_SENTENCES: Record<Notice, string> = {
+  wetRoad: 'Rain can make the road hard to drive.',
+  wind: 'Be ready for wind.',
   loggingTraffic: 'You may meet logging or other heavy trucks on the way.',
   firstCome: "It's first come, first served.",
   reservationRequired: 'You need to reserve ahead.',
@@ -57,19 +60,24 @@ function describeLocation({ areaName, landType, nearestTown }: DescriptionInput)
 }
 
 function describeWaterBody(name: string): string {
-  return `${/(?:Creek|River)$/.test(name) ? 'beside' : 'on'} ${/River$|^\w+ Fork /.test(name) ? 'the ' : ''}${name}`;
+  return `${/(?:Creek|River)$/.test(name) ? 'beside' : 'on'} ${/River$|^(?:North|South|East|West|Middle) Fork /.test(name) ? 'the ' : ''}${name}`;
 }
 
 function describeOverview(site: DescriptionInput): string {
   const { kind, accessMode, campsiteCount, waterBodyName, waterside } = site;
   const isRoadless = accessMode === 'hike' || accessMode === 'boat';
   const genericNoun = (campsiteCount ?? 1) > 1 ? 'camping area' : 'campsite';
+  const adjectives = [site.isShaded ? 'shaded' : site.isWooded && 'wooded', ...site.characters].filter(
+    Boolean,
+  );
   const subject = joinPhrases([
     'A',
-    site.isShaded ? 'shaded' : site.isWooded && 'wooded',
+    joinPhrases(adjectives.slice(0, MAX_ADJECTIVES).reverse(), ', '),
     !waterBodyName && waterside && `${waterside}side`,
     isRoadless && kind === null && 'backcountry',
     kind ? KIND_NOUNS[kind] : genericNoun,
+    waterBodyName &&
+      `${describeWaterBody(waterBodyName)}${site.areaName || site.landType !== 'other' ? '' : ','}`,
     describeLocation(site),
   ]);
   if (campsiteCount === null || (campsiteCount === 1 && kind === null)) return `${subject}.`;
@@ -77,20 +85,21 @@ function describeOverview(site: DescriptionInput): string {
   return `${subject}, with ${campsiteCount === 1 ? 'just one campsite' : `${count} campsites`}.`;
 }
 
-function describeSetting({ terrain, waterBodyName, trees }: DescriptionInput): string {
+function describeSetting({ terrain, trees, hasViews }: DescriptionInput): string {
   const setting = joinPhrases(
     [
-      joinPhrases([terrain && TERRAIN_PHRASES[terrain], waterBodyName && describeWaterBody(waterBodyName)]),
+      terrain && TERRAIN_PHRASES[terrain],
       trees.length > 0 && `among ${listFormat.format(trees.slice(0, MAX_LISTED_TREES))} trees`,
     ],
     ', ',
   );
-  return setting && `It sits ${setting}.`;
+  if (setting) return `It sits ${setting}${hasViews ? ', with good views' : ''}.`;
+  return hasViews ? 'It has good views.' : '';
 }
 
 function describeActivities({ activities }: DescriptionInput): string {
   const list = listFormat.format(activities.slice(0, MAX_LISTED_ACTIVITIES));
-  return list && (activities.length > 2 ? `The area is good for ${list}.` : `People come for the ${list}.`);
+  return list && `There's ${list} in the area.`;
 }
 
 function describeFacilities(site: DescriptionInput): string {
@@ -114,13 +123,23 @@ function describeFacilities(site: DescriptionInput): string {
 function describeRoad({ accessMode, roadConditions }: DescriptionInput): string {
   const conditions = listFormat.format(roadConditions);
   if (accessMode !== 'highClearance') return conditions && `The road in is ${conditions} in places.`;
-  return `The road in ${conditions && `is ${conditions}, and `}calls for a high-clearance vehicle.`;
+  return `The road in ${conditions && `is ${conditions}${roadConditions.length > 1 ? ',' : ''} and `}calls for a high-clearance vehicle.`;
 }
 
 function describeUncertainAccess({ accessSignals }: DescriptionInput): string | false {
+  const isNearRoad = accessSignals.has('nearRoad') || accessSignals.has('roadDirections');
+  if (accessSignals.has('backcountry') && !isNearRoad && !accessSignals.has('vehicleFacts'))
+    return 'Expect to arrive on foot or by water.';
   if (OFF_ROAD_SIGNALS.some((signal) => accessSignals.has(signal)))
     return 'You may not be able to drive all the way in.';
-  return accessSignals.has('nearRoad') && 'A forest road passes close by.';
+  return accessSignals.has('nearRoad') && 'A road passes close by.';
+}
+
+function describeRvFit(site: DescriptionInput): string | false {
+  if (site.hasTrailerWarning) return "It's a poor fit for large RVs and trailers.";
+  if (site.bigRig) return "There's room for a big rig.";
+  if (site.accessMode !== 'drive' || site.allowsRvs === null) return false;
+  return site.allowsRvs ? 'RVs are allowed.' : site.maxVehicleLengthFt === null && "It isn't set up for RVs.";
 }
 
 function describeAccess(site: DescriptionInput): string {
@@ -132,8 +151,7 @@ function describeAccess(site: DescriptionInput): string {
     describeRoad(site),
     accessMode === null && describeUncertainAccess(site),
     accessSignals.has('walkIn') && 'Some or all sites are a walk from the parking.',
-    site.hasTrailerWarning && "It's a poor fit for large RVs and trailers.",
-    site.bigRig && "There's room for a big rig.",
+    describeRvFit(site),
   ]);
 }
 

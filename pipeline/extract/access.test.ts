@@ -12,6 +12,11 @@ it.each<[RecordText, string | null]>([
   [{ directions: 'It is 2 miles from the gate or 3 from the dam.' }, null],
   [{ directions, description: 'You need 4WD when wet.' }, 'drive'],
   [{ directions, description: 'You need 4WD to ford the snowmelt.' }, 'highClearance'],
+  [{ directions: `${directions} You need 4WD beyond this fork.` }, 'highClearance'],
+  [{ directions, description: 'You need 4WD beyond the campground.' }, 'drive'],
+  [{ directions, description: 'Not suitable for cars with low clearance.' }, 'highClearance'],
+  [{ description: 'Requires a 2 mile hike.' }, 'hike'],
+  [{ description: 'Site 9 of the Pika Water Trail.' }, 'boat'],
   [{ description: 'Fits small trailers.' }, 'drive'],
   [{ directions, description: 'You need a high-clearance truck.' }, 'highClearance'],
   [{ directions, description: "Suits 4 x4's." }, 'highClearance'],
@@ -31,6 +36,8 @@ it.each([
   ['Marmot Shelter', 'hike'],
   ['Marmot Boat-in Campground', 'boat'],
   ['Marmot Island Campground', null],
+  ['Marmot Island', 'boat'],
+  ['Marmot River Access Campground', 'drive'],
 ])('resolves the access of the developed site "%s" as %s', (name, expected) => {
   const record = buildRecord('usfsInventory', { name, accessSignals: ['developedCampground'] });
   expect(resolveAccessMode(collectAccessSignals([record]))).toBe(expected);
@@ -39,7 +46,8 @@ it.each([
 it.each<[AccessSignal[], string | null]>([
   [['nearRoad'], null],
   [['backcountry'], 'hike'],
-  [['backcountry', 'islandName'], 'boat'],
+  [['backcountry', 'island'], 'boat'],
+  [['backcountry', 'possibleShore'], null],
   [['backcountry', 'vehicleFacts'], 'drive'],
   [['backcountry', 'nearRoad'], null],
   [['boatOnly', 'vehicleFacts'], null],

@@ -20,13 +20,16 @@ const HIKE_ONLY = createOnlyPattern(FOOT);
 const BOAT_SITE = anyOf(
   /\b(?:boat|paddle|canoe|float|kayak)(?:-in\b(?! (?:and|or) drive)| in (?:camp|site|only|or hike))/,
   /(?<!\/)\b(?:canoe|kayak|float|boat|watercraft|paddlers?'?|water trail|marine access|marine) (?:camp ?sites?|camp\b|campground|site\b)/,
-  /\briver access camp/,
+  /\briver access camp(?!ground)/,
+  /\bBCMT site\b|\bsite\b.{0,25}\bwater trail\b|\bland your (?:kayak|canoe|boat)/,
   /(?<!\/)\bboat access (?:camp|site)/,
 );
 const HIKE_SITE = anyOf(
   /\b(?:hike|backpack|bike)-in\b/,
   /\bhike in (?:only|camp|site)/,
   /\bhiker[ -/]biker\b/,
+  /\b(?:hiker|trekker) camp(?:site|ground)/,
+  /^requires (?:an? )?[\d.]+[ -]mile hike/,
   /\bbackpack(?:ing|ers?'?)? (?:camp|site)/,
 );
 const BOAT_MENTION = anyOf(
@@ -52,6 +55,9 @@ const HIKE_PROSE = anyOf(
   /\bis an? [\d.]+[ -]mile hike/,
   /\b(?:campground|campsites?|site|lake) (?:is|are) (?:only )?(?:accessible|reached|accessed) by (?:\w+ )?(?:foot|hik|walk|trail)/,
   /\bmust (?:hike|walk)\b/,
+  /\bhike in lake\b/,
+  /\baccessible by (?:walking|hiking)\b/,
+  /\bis a non.motorized hiking trail\b/,
   /\bwalk or \w+ in/,
   /\bback ?pack camp/,
 );
@@ -64,9 +70,12 @@ const ROADLESS_NAME = anyOf(
   /\b(?:shelters?|lean-tos?|tent ?site|trail camp(?:site)?|back ?pack(?:er)?)\b/,
   /(?<!& )\bback ?country\b/,
   /\bcampsite on \w+ is/,
+  /\bisland(?: campsite)?$/,
 );
 const ISLAND_NAME = /\b(?:islands?|islet|key|rapids)\b/i;
-const SHORE_NAME = /\b(?:bay|cove|landing|harbou?r|BCMT)\b/i;
+const SHORE_NAME =
+  /\b(?:bay(?:view)?|cove|landing|harbou?r|beach|shore|point|bluff|riffles|spit|sandspit)\b/i;
+const ROADSIDE_NAME = /\broadside\b/i;
 const WALK_IN = /\bwalk-in\b|\bwalk in (?:camp|site|tent)|\bwalk from (?:the )?parking/i;
 const HIGH_CLEARANCE = anyOf(
   /\bhigh(?:er)?[ -](?:ground )?clearance/,
@@ -78,10 +87,12 @@ const HIGH_CLEARANCE = anyOf(
   /\bonly by off.highway vehicle/,
 );
 const HIGH_CLEARANCE_EXCEPTION =
-  /\b(?:not (?:needed|required|necessary)|winter|(?:when|if|in|after|during) (?:\w+ )?(?:wet|snow|rain|mud)\w*|(?:beyond|past) (?:the (?:camp\w*|site)|this)|alternat\w+|trails|routes|opportunit\w+|enthusiasts?|explor\w+|popular|club|activities|2 ?WD (?:or|and)|no need|launch|4x4 (?:post|directional)|association|traveled by|takes off|travell?ers?)\b/i;
+  /\b(?:not (?:needed|required|necessary)|winter|(?:when|if|in|after|during) (?:\w+ )?(?:wet|snow|rain|mud)\w*|(?:beyond|past) (?:the (?:camp\w*|site)|this(?! fork| junction))|alternat\w+|trails|routes|opportunit\w+|enthusiasts?|explor\w+|popular|club|activities|2 ?WD (?:or|and)|no need|launch|4x4 (?:post|directional)|association|traveled by|takes off|travell?ers?)\b/i;
 const LOW_CLEARANCE_WARNING = anyOf(
   /\bnot (?:recommended|suitable|advised) for (?:\w+ )?(?:low[ -]clearance|passenger (?:cars|vehicles)|sedans)/,
   /\b(?:low[ -]clearance vehicles|passenger cars) (?:are )?not (?:recommended|advised)/,
+  /\bnot suitable for\b.{0,40}\bwith low clearance/,
+  /\bhigh[ -]clearance vehicles? when dry/,
 );
 /** The sentence concerns only some of the campsites. */
 const MIXED_ACCESS = /\b(?:also|additional|some|drive-(?:in|to)|one of|two of)\b/i;
@@ -114,8 +125,9 @@ export function detectAccessSignals(record: SourceRecord): AccessSignal[] {
       boatOnly: isStated(allText, BOAT_ONLY, BOAT_SITE) || PADDLING_DIRECTIONS.test(directions),
       hikeOnly: isStated(allText, HIKE_ONLY, HIKE_SITE) || isStated(directions, HIKE_DIRECTIONS),
       backcountry: isStated(allText, NO_ROAD) || ROADLESS_NAME.test(name),
-      shoreName: SHORE_NAME.test(name),
-      islandName: ISLAND_NAME.test(name),
+      nearRoad: ROADSIDE_NAME.test(name),
+      possibleShore: SHORE_NAME.test(name),
+      island: ISLAND_NAME.test(name),
       mentionsBoatAccess: BOAT_MENTION.test(directions) || ISLAND_CAMPING.test(prose),
       mentionsHikeAccess: HIKE_MENTION.test(directions) || HIKE_PROSE.test(prose),
       walkIn: hasSentence(allText, WALK_IN),
@@ -142,13 +154,14 @@ export function resolveAccessMode(signals: ReadonlySet<AccessSignal>): AccessMod
     return hasAny('boatOnly') ? 'boat' : 'hike';
   }
   if (hasAny('backcountry') && !hasAny('vehicleFacts', 'highClearance')) {
-    if (hasAny('mentionsHikeAccess')) return 'hike';
+    if (hasAny('mentionsHikeAccess')) return hasAny('island') ? null : 'hike';
     if (hasAny('mentionsBoatAccess')) return 'boat';
     if (hasAny('roadDirections', 'nearRoad')) return null;
-    return hasAny('islandName', 'shoreName') ? 'boat' : 'hike';
+    if (hasAny('island')) return 'boat';
+    return hasAny('possibleShore') ? null : 'hike';
   }
   if (hasAny('mentionsBoatAccess', 'mentionsHikeAccess') && !hasAny('vehicleFacts')) return null;
   if (hasAny('highClearance')) return 'highClearance';
-  if (hasAny('islandName') && !hasAny('vehicleFacts', 'roadDirections')) return null;
+  if (hasAny('island') && !hasAny('vehicleFacts', 'roadDirections')) return null;
   return hasAny('vehicleFacts', 'roadDirections', 'developedCampground') ? 'drive' : null;
 }

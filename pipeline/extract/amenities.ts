@@ -17,6 +17,7 @@ const NO_WATER = anyOf(
   /\bwater (?:is|and \w+ services? are) not (?:available|provided|potable)/,
   /\bbring (?:your own|plenty of|all(?: your)?) (?:drinking |potable )?water/,
   /\bno (?:facilities|amenities)\b/,
+  /\bthere are no services?\b/,
 );
 const CONDITION = /\b(?:if|when|after|during|outside|winter|off.season|other|additional)\b/i;
 const TREATMENT = /\b(?:treat\w*|filter\w*|boil\w*|purif\w+)\b/i;

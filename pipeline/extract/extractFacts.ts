@@ -61,6 +61,7 @@ export interface PlaceFacts extends Features {
   hasFireRings: boolean;
   hasTables: boolean;
   hasTrailerWarning: boolean;
+  allowsRvs: boolean | null;
   isNationalParkUnit: boolean;
 }
 
@@ -68,7 +69,8 @@ const TOILET_TYPES: ToiletType[] = ['vault', 'pit', 'composting', 'flush', 'port
 const KIND_BY_NAME: [RegExp, SiteKind][] = [
   [/\b(?:horse ?camp|equestrian)/i, 'horseCamp'],
   [/\bdispersed\b/i, 'dispersed'],
-  [/\b(?:lean-to|shelter)$/i, 'shelter'],
+  [/\b(?:lean-to|shelter)(?: #?\d)?$/i, 'shelter'],
+  [/\brecreation site\b/i, 'recreationSite'],
   [/\bcampground\b/i, 'campground'],
   [/\bcamping area\b/i, 'campingArea'],
 ];
@@ -133,8 +135,12 @@ function resolveBigRig(
   return isFit && (accessMode !== 'drive' || statedFit === false) ? null : isFit;
 }
 
+function getFirstName(place: Place): string {
+  return place.find(({ name }) => name)?.name ?? '';
+}
+
 function resolveKind(place: Place): SiteKind | null {
-  const name = place.find((record) => record.name)?.name ?? '';
+  const name = getFirstName(place);
   const statedKind = place.find(({ kind }) => kind)?.kind;
   if (statedKind === 'recreationSite') return statedKind;
   return KIND_BY_NAME.find(([pattern]) => pattern.test(name))?.[1] ?? statedKind ?? null;
@@ -159,7 +165,7 @@ export function extractFacts(place: Place): PlaceFacts {
   const toiletText = joinText(getText('toilets'), description);
 
   return {
-    ...extractFeatures(description, rules, directions),
+    ...extractFeatures(getFirstName(place), description, rules, directions),
     ...vehicleFacts,
     accessSignals,
     kind: resolveKind(place),
@@ -203,6 +209,7 @@ export function extractFacts(place: Place): PlaceFacts {
     hasFireRings: hasFireRings(joinText(description, rules)),
     hasTables:
       resolveFact(place, (record) => record.facts?.tables ?? detectTables(getProse(record))) === true,
+    allowsRvs: resolveFact(place, (record) => record.facts?.rvs),
     isNationalParkUnit: place.some((record) => record.isNationalParkUnit),
   };
 }

@@ -8,8 +8,18 @@ it.each([
   ['The camp is near Aspen.', { trees: [] }],
   ['Good fishing. No swimming.', { activities: ['fishing'] }],
   ['The camp has no boat ramp.', { facilities: [] }],
-  ['The road is steep and rough.', { roadConditions: ['rough'] }],
+  ['The road is steep and rough.', { roadConditions: ['rough', 'steep'] }],
+  ['This is a small, quiet site.', { characters: ['small', 'quiet'] }],
+  ['A site on a small lake.', { characters: [] }],
+  ['Firs and spruces give plenty of shade and great views.', { isShaded: true, hasViews: true }],
+  ['The cove has a sandy beach and a floating dock.', { facilities: ['a dock', 'a sandy beach'] }],
+  ['The track gets slick when wet.', { notices: ['wetRoad'] }],
+  ['The flat is exposed to high winds.', { notices: ['wind'] }],
   ['No permit or reservation required.', { notices: [] }],
 ])('extracts the features of "%s"', (description, expected) => {
-  expect(extractFeatures(description, '', '')).toMatchObject(expected);
+  expect(extractFeatures('Marmot Flat', description, '', '')).toMatchObject(expected);
+});
+
+it('does not set a site that is named for a lake beside a creek', () => {
+  expect(extractFeatures('Marmot Lake', 'Pitches lie on a creek.', '', '').waterside).toBeUndefined();
 });

@@ -9,6 +9,8 @@ import {
 it.each([
   ['Mind the 12-day stay limit.', 12],
   ['Stays are limited to nine nights.', 9],
+  ['Camping on the flat is restricted to 10 days.', 10],
+  ['Maximum stay = 8 cumulative days.', 8],
   ['Book 30 days ahead.', undefined],
   ['A 7 day limit in summer and a 21 day limit in fall.', undefined],
 ])('parses the stay limit in "%s" as %s', (prose, expected) => {
@@ -28,6 +30,8 @@ it.each([
   ['The loop has 11 campsites.', 11],
   ['Six primitive sites line the creek.', 6],
   ['Campsites: 17', 17],
+  ['It has four campsites at the head of the valley.', 4],
+  ['The remaining five sites face north.', undefined],
   ['Two sites are accessible.', undefined],
   ['It has 4 tent sites and 3 trailer sites.', undefined],
   ['It has 3 picnic sites.', undefined],

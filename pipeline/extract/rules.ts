@@ -6,11 +6,11 @@ const NUMBER_WORDS =
     ' ',
   );
 const NUMBER = String.raw`(?<![\d,.#/$-]|twenty |thirty )\b(\d{1,3}|${NUMBER_WORDS.join('|')})(?: \(\d+\))?`;
-const DAYS = String.raw`${NUMBER}[ -]?(?:consecutive[ -])?(?:days?|nights?)`;
+const DAYS = String.raw`${NUMBER}[ -]?(?:(?:consecutive|cumulative|accumulated)[ -])?(?:days?|nights?)`;
 
 const STAY_LIMIT_PATTERNS = [
   String.raw`${DAYS},? (?:(?:camping|stay|use|occupancy|max\w*|time) )*(?:limit|max(?:imum)?\b)`,
-  String.raw`\b(?:stay limit|camping limit|length of stay|max(?:imum)?\.? stay|limit(?:ed)? (?:of stay|to|of|is)|stay (?:may|can|shall) ?not exceed|(?:camp\w*|stay\w*) (?:\w+ ){0,4}(?:up to|more than|longer than|maximum of)|no longer than)(?: is| of|:| -)* ${DAYS}`,
+  String.raw`\b(?:stay limit|camping limit|length of stay(?: in (?:\w+ )?campground)?|(?:camp\w*|stay\w*) (?:\w+ ){0,4}restricted to|no more than a total of|max(?:imum)?\.? stay|limit(?:ed)? (?:of stay|to|of|is)|stay (?:may|can|shall) ?not exceed|(?:camp\w*|stay\w*) (?:\w+ ){0,4}(?:up to|more than|longer than|maximum of)|no longer than)(?: is| of|:| -| =)* ${DAYS}`,
 ].map((source) => new RegExp(source, 'gi'));
 const STAY_LIMIT_FIELD = new RegExp(
   String.raw`(?<!(?:within|in|any|of|per|every) (?:an? |any )?)${DAYS}(?! (?:period|timeframe))|^(\d{1,2})$`,
@@ -23,7 +23,7 @@ const CAMPSITE_COUNT = new RegExp(
 );
 const LABELLED_CAMPSITE_COUNT = /\bcamp ?sites: ?(\d{1,3})\b/gi;
 const PARTIAL_COUNT =
-  /\b(?:of (?:the|these|which)|additional|other|another|also|each|per|picnic (?:sites?|units?)|group|only (?:one|\d)|accessible|reserv\w+ sites?|nearby|pull)\b/i;
+  /\b(?:(?:\d|one|two|three|four|five|sites?|units?) of the|of (?:these|which|the (?:\w+ )?(?:camp)?(?:sites|units))|additional|remaining|other|another|also|each|per|picnic (?:sites?|units?)|group|only (?:one|\d)|accessible|reserv\w+ sites?|nearby|pull)\b/i;
 
 const MONTHS = 'January February March April May June July August September October November December'.split(
   ' ',

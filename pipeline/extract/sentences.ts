@@ -2,7 +2,7 @@ import { getUnanimousValue } from '../collections';
 
 const SENTENCE_BOUNDARY =
   /(?<!\b(?:Mt|Rd|Hwy|No|St|ft|approx|[Mm]ax|[A-Z]))[.!?;](?:\s+|$)|\n+|\s[*\u2022]\s/;
-const NEGATION = /\b(?:no|not|non|none|without|nor|never|lacks?)\b|n't\b/i;
+const NEGATION = /\b(?:no|not|non(?![ -](?:motor|fee|reserv))|none|without|nor|never|lacks?)\b|n't\b/i;
 /** The feature directly follows "no", or ends a list that "no" introduces. */
 const NEGATING_PREFIX =
   /(?:\b(?:no|without|not (?:have|offer|provide)(?: any)?) (?:(?:public|other|developed|designated|established|formal|vault|pit|flush|picnic|metal|permanent|running|potable|drinking) )*|\bno (?:(?!but |has |are |is )[\w/-]+,? ){1,8}n?or (?:\w+ )?|\bnon-? ?)$/i;

@@ -15,6 +15,8 @@ it.each([
 it.each([
   ['The grade is not suitable for motorhomes.', true],
   ['Trailers are discouraged.', true],
+  ['The bend may be prohibitive for trailers.', true],
+  ['Turning space for large trailers and vans is limited.', true],
   ['No RVs.', true],
   ['No RV dump.', false],
   ['Trailers over 40 feet are not advised.', false],
@@ -24,6 +26,7 @@ it.each([
 
 it.each([
   ['The loop has room for large RVs.', true],
+  ['The loop gives easy access to larger motorhomes.', true],
   ['The loop has no room for large RVs.', false],
   ['The loop has room for RVs.', false],
 ])('finds big rigs welcome in "%s": %s', (text, expected) => {

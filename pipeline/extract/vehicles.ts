@@ -14,19 +14,19 @@ const LENGTH_PATTERNS = [
 
 const OTHER_DIMENSION = /\b(?:boats?|height|tall|width)\b/i;
 
-const RIG = String.raw`(?:(?<!boat |horse |stock )trailers?|RV'?s?|motor ?homes?|towing|(?:large|larger|long|oversized?) (?:vehicles|rigs|units)|big rigs?|fifth.wheels?|recreational vehicles)`;
+const RIG = String.raw`(?:(?<!boat |horse |stock )trailers?|RV'?s?|motor ?homes?|towing|(?:large|larger|long|oversized?) (?:vehicles|rigs|(?:camping )?units)|big rigs?|fifth.wheels?|recreational vehicles)`;
 const WARNING = new RegExp(
   [
-    String.raw`\b(?:not (?:be )?(?:\w+ )?(?:recommend\w*|suit\w+|advis\w+|designed|accessible|appropriate|accommodate)|unsuitable|too (?:small|narrow|tight|steep|rough)|difficult|no room|limited (?:room|space|turn\w*))\b.{0,70}\b${RIG}\b`,
-    String.raw`\b${RIG}\b.{0,60}\b(?:not (?:be )?(?:\w+ )?(?:recommend\w*|advis\w+|allowed|permitted|suit\w+)|discouraged|prohibited|difficult|should (?:not|avoid))`,
+    String.raw`\b(?:not (?:be )?(?:\w+ )?(?:recommend\w*|suit\w+|advis\w+|designed|accessible|appropriate|accommodate)|unsuitable|too (?:small|narrow|tight|steep|rough)|difficult|prohibitive|tight turn\w*|no room|not much room|not (?:quite )?(?:large|big) enough|limited (?:room|space|turn\w*))\b.{0,70}\b${RIG}\b`,
+    String.raw`\b${RIG}\b.{0,60}\b(?:not (?:be )?(?:\w+ )?(?:recommend\w*|advis\w+|allowed|permitted|suit\w+)|discouraged|prohibited|difficult|challenging|should (?:not|avoid))`,
     String.raw`\bno (?:large |long |camp |travel )?${RIG}\b(?! (?:dump|hook|sani|waste|water|facilit|park|turn))`,
     String.raw`\b(?:only|best|suit\w+|room) (?:\w+ ){0,5}small(?:er)? (?:camp(?:er|ing)? )?${RIG}\b`,
-    String.raw`\b(?:room|space) for ${RIG} is limited|(?<!walk in, )\btents? (?:camping |sites )?only$`,
+    String.raw`\b(?:room|space) for (?:large )?${RIG}.{0,30} is limited|(?<!walk in, )\btents? (?:camping |sites )?only$`,
   ].join('|'),
   'i',
 );
 const BIG_RIG_WELCOME = anyOf(
-  /\b(?:accommodat\w+|suitable for|room for|enough for|accessible (?:to|for|by)|fits?) (?:\w+,? ){0,3}(?:large|larger|big|any size|all sizes? of) (?:camp |travel )?(?:RV'?s?|rigs?|motor ?homes?|trailers)/,
+  /\b(?:accommodat\w+|suitable for|room for|enough for|space for|access(?:ible)? (?:to|for|by)|fits?) (?:\w+,? ){0,3}(?:large|larger|big|any size|all sizes? of) (?:camp |travel |sized |campers and )?(?:RV'?s?|rigs?|motor ?homes?|trailers)/,
   /\bbig[ -]rig friendly/,
   /\bRV'?s? of (?:any|all) (?:size|length)/,
 );

@@ -41,6 +41,14 @@ it.each([
   expect(joinRecords([campground, record])).toHaveLength(2);
 });
 
+it('joins a BLM area with its campsite on the same spot', () => {
+  const records = [
+    buildPoint('blmPoints', 'Marmot Bridge', 0),
+    buildPoint('blmPoints', 'Marmot Campsite', 40),
+  ];
+  expect(joinRecords(records)).toHaveLength(1);
+});
+
 it('does not link two campgrounds through the nameless points between them', () => {
   const records = [
     campground,

@@ -24,6 +24,8 @@ const VARIANT_NAME_RADIUS_M: Record<NameRelation, number> = {
   unrelated: 100,
   distinct: 60,
 };
+/** BLM maps some sites twice, as an area and as its campsite. */
+const BLM_TWIN_RADIUS_M: Partial<Record<NameRelation, number>> = { similar: 200, related: 60 };
 const NAMELESS_RADIUS_M = { withFeeClaim: 300, withoutFeeClaim: 100 };
 
 interface Node {
@@ -93,7 +95,10 @@ function joinByName(namedNodes: Node[], findNeighbors: FindNeighbors): void {
   for (const { node, item, relation, distanceM } of pairs) {
     const isVariant = distanceM <= VARIANT_NAME_RADIUS_M[relation];
     const isSameDataset = node.record.dataset === item.record.dataset;
-    if (isVariant && !isSameDataset && !areListedSeparately(node, item)) mergeGroups(node, item);
+    const isBlmTwin =
+      isSameDataset && node.record.dataset === 'blmPoints' && distanceM < (BLM_TWIN_RADIUS_M[relation] ?? 0);
+    if (isBlmTwin || (isVariant && !isSameDataset && !areListedSeparately(node, item)))
+      mergeGroups(node, item);
   }
 }
 

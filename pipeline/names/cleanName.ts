@@ -1,8 +1,8 @@
 export const CAMP_NAME = /\bcamp(?:ground|site|ing)?s?\b|\bdispersed\b/i;
 
-const ACRONYM = /^(?:ATV|BLM|CCC|OHV|ORV|RV|KCL|PCT|WMA|USFS|KHTA|BCMT|II|III|IV)$/i;
+const ACRONYM = /^(?:ATV|BLM|CCC|OHV|ORV|RV|KCL|PCT|WMA|USFS|KHTA|BCMT|FVDRA|OK|II|III|IV)$/i;
 /** In a mixed-case name, a short upper-case word is an initialism unless it is one of these. */
-const SHOUTED_WORD = /^(?:.{4,}|BIG|OLD|RED|ELK)$/;
+const SHOUTED_WORD = /^(?:.{4,}|.+'|BIG|OLD|RED|ELK)$/;
 const MINOR_WORDS = new Set([
   'a',
   'and',
@@ -11,6 +11,7 @@ const MINOR_WORDS = new Set([
   'de',
   'del',
   'du',
+  'for',
   'in',
   'la',
   'near',
@@ -28,7 +29,23 @@ const REWRITES: [RegExp, string][] = [
   [/^(.+), (Upper and Lower)$/i, '$2 $1'],
   [/ - (?=Recreation Site$)/i, ' '],
   [/^Primitive campsites at (.+)/i, '$1'],
-  [/^(.+) - (Upper|Lower)$/, '$2 $1'],
+  [/^Primitive Campsite (\D+)/i, '$1 Primitive Campsite'],
+  [/^(.+?) (?:- |\()?(Upper|Middle|Lower)(?: Site)?\)?( Campground)?$/i, '$2 $1$3'],
+  [/\((North|South|East|West)\)/i, '$1'],
+  [/^(.+ River): (\w+ Fork)$/, '$2 $1'],
+  [/^Homestead - (.+)/i, '$1 Homestead'],
+  [/^Lean.to - (.+)/i, '$1 Lean-to'],
+  [/^Cascadia Marine Trail(?: Campsite)? - (.+)/, '$1 Marine Trail Campsite'],
+  [/^[\w. ]+ NSR ?- ?/, ''],
+  [/, [\w ]+ NF Road\b/, ''],
+  [/ "A" & "B"/, ''],
+  [/(?<=Area|Campsite)-(?=[A-Z])/, ' - '],
+  [/\bJNP\b/, 'Joshua Tree'],
+  [/\bxing\b/gi, 'Crossing'],
+  [/\btrail head\b/gi, 'Trailhead'],
+  [/\bback country (?=camp)/gi, 'Backcountry '],
+  [/\b(Mt|St) /g, '$1. '],
+  [/\b14 Day Area$/, '14-Day Camping Area'],
   [/\bcampging\b/gi, 'Camping'],
   [/\bprimative\b/gi, 'Primitive'],
   [/\bresevoir\b/gi, 'Reservoir'],
@@ -47,7 +64,7 @@ const REWRITES: [RegExp, string][] = [
   [/(?<=Lakes? )NE$/i, 'Northeast'],
   [/(?<=Lake )E$/, 'East'],
   [/(?<=Lake )W$/, 'West'],
-  [/\b(\w+ \w+) \1\b/, '$1'],
+  [/\b(\w+ \w+) +\1\b/i, '$1'],
   [/\b(?:cg|campgd|camp ground|campgro|campeground|campgound|campgroud)\b\.?/gi, 'Campground'],
   [/\b(?:camp site|camsite|campsite site)\b/gi, 'Campsite'],
   [/\brec\b\.?/gi, 'Recreation '],
@@ -59,6 +76,8 @@ const REWRITES: [RegExp, string][] = [
   [/\bfk\b\.?/gi, 'Fork'],
   [/\bres\b\.?/gi, 'Reservoir'],
   [/\b(?:disp|despersed|disperseed)\b\.?/gi, 'Dispersed'],
+  [/\bDispersed$/i, 'Dispersed Camping'],
+  [/\bRecreation +Site (?=Campground$)/i, ''],
   [/^E\.? (?=Fork)/i, 'East '],
   [/^W\.? (?=Fork)/i, 'West '],
   [/^N\.? (?=Fork)/i, 'North '],
@@ -70,7 +89,7 @@ const PARENTHETICAL = /\s*\((?!(?:upper|middle|lower|north|south|east|west)\b[a-
 const DISTRICT_SUFFIX =
   /\s*[-,:]\s*[^-,]*\b(?:ranger district|district|RD|national forest|NF|field office)$/i;
 const ANNOTATION =
-  /(?<=[a-z]) - \d$|\[[^\]]*\]|^name=|\bCUA\b|\bpoint of interest$|\s?-\s?(?:COE|DNR|USFS|WGF|ND GFD|free|\w)$|\bLUA_GFP$|\/MM\d+|\bUSFS\b(?= free)|(?<!^)\bfree\b(?= camp|$)/gi;
+  /(?<=[a-z]) - \d$|\[[^\]]*\]|^name=|\bCUA\b|\bpoint of interest$|\s?-\s?(?:COE|DNR|USFS|WGF|ND GFD|UMRBNM|free|\w)$|\bLUA_GFP$|\/MM\d+|\bUSFS\b(?= free)|(?<!^)\bfree\b(?= camp|$)/gi;
 /** "Elk Flat Campground and Picnic Area" is the campground. */
 const SECONDARY_USE =
   /(?<=camp\w*|camping area),? ?(?:and|&|\/) ?(?:picnic|day.use|trailhead|boat|river access|wildlife|backcountry|recreation).*/i;
@@ -91,7 +110,9 @@ function capitalizeWord(word: string, offset: number, isUpperCaseName: boolean):
   const isUpperCase = word === word.toUpperCase();
   if (offset > 0 && MINOR_WORDS.has(lowerCaseWord) && (isUpperCaseName || !isUpperCase) && word !== 'La')
     return lowerCaseWord;
-  const isShouted = isUpperCase ? isUpperCaseName || SHOUTED_WORD.test(word) : /\p{Lu}{2}|'S$/u.test(word);
+  const isShouted = isUpperCase
+    ? isUpperCaseName || SHOUTED_WORD.test(word)
+    : /\p{Lu}{2}|'S$|.\p{Lu}'$/u.test(word);
   const recased = word.charAt(0).toUpperCase() + (isShouted ? lowerCaseWord : word).slice(1);
   return recased.replace(/^Mc([a-z])/, (_, letter: string) => `Mc${letter.toUpperCase()}`);
 }

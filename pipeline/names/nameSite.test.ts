@@ -19,6 +19,9 @@ it.each([
       buildRecord('blmPoints', { name: 'Marmot Campground' }),
     ],
   ],
+  ['Marmot Canoe Campsite', [buildRecord('osm', { name: 'Marmot Canoe 1' })]],
+  ['Marmot River Campsite 6', [buildRecord('osm', { name: 'Marmot River 6' })]],
+  ['Marmot County Park', [buildRecord('osm', { name: 'Marmot County Park' })]],
   ['Camp 77', [buildRecord('usfsOpportunities', { name: 'Camp 77' })]],
   [null, [buildRecord('osm', { name: 'Camp 77' })]],
 ])('names a place %s', (expected, place) => {

@@ -7,6 +7,13 @@ const MAX_NAMING_TOWN_DISTANCE_MI = 20;
 
 const UNPREFERRED_NAME_DATASETS: Dataset[] = ['osm', 'usfsArchive'];
 
+/** Datasets of map points, whose names are often only a landmark: "Marmot Bar", "Falls". */
+const POINT_DATASETS: Dataset[] = ['osm', 'blmPoints'];
+const FACILITY_NOUN =
+  /camp|\b(?:(?:tent)?sites?|areas?|park|parc|shelters?|lean-tos?|trailhead|access|wayside|reserve|halte|bivouac|RV|WMA)\b/i;
+
+const REDUNDANT_NOUN = /(?<=Campground|Site \d+) Campsites?$/;
+
 const DIRECTION_NAMES: Record<CompassPoint, string> = {
   N: 'north',
   NE: 'northeast',
@@ -20,6 +27,17 @@ const DIRECTION_NAMES: Record<CompassPoint, string> = {
 
 export function hasProperName(record: SourceRecord): boolean {
   return getNameTokens(record.name).length > 0;
+}
+
+/** Returns `name` with `noun` before any trailing number, unless it already says what the place is. */
+function addFacilityNoun(name: string, noun: string): string {
+  return FACILITY_NOUN.test(name) ? name : name.replace(/(?: #?\d+)?$/, (number) => ` ${noun}${number}`);
+}
+
+function removeRedundantNumber(name: string, dataset: Dataset, hasSeveralPitches: boolean): string {
+  if (hasSeveralPitches) return removePitchNumber(name).replace(/(?<!\d )\b(Campsite|Site)$/, '$1s');
+  // Other numbers stay: they tell apart sites that are miles from each other.
+  return dataset === 'blmPoints' || /\b1$/.test(name) ? removePitchNumber(name) : name;
 }
 
 /** Returns the name that the records give the place, or null when they give none or a generic one. */
@@ -45,9 +63,13 @@ export function getPlaceName(place: Place): string | null {
     return /\b(?:campground|camp$|(?:camp)?site|recreation)/i.test(name) ? name : `${name} Recreation Site`;
   const hasSeveralPitches =
     new Set(place.filter(({ dataset }) => dataset === record.dataset).map(({ key }) => key)).size > 1;
-  if (hasSeveralPitches) return removePitchNumber(name).replace(/(?<!\d )\b(Campsite|Site)$/, '$1s');
-  // Other numbers stay: they tell apart sites that are miles from each other.
-  return record.dataset === 'blmPoints' || /\b1$/.test(name) ? removePitchNumber(name) : name;
+  const shortName = removeRedundantNumber(name, record.dataset, hasSeveralPitches).replace(
+    REDUNDANT_NOUN,
+    '',
+  );
+  return POINT_DATASETS.includes(record.dataset)
+    ? addFacilityNoun(shortName, hasSeveralPitches ? 'Campsites' : 'Campsite')
+    : shortName;
 }
 
 /** Returns a phrase such as "northwest of Moab". */

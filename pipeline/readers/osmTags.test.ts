@@ -11,6 +11,13 @@ it.each([
   [{ fee: 'no', name: 'Marmot RV Park' }, 'likelyCharged'],
   [{ fee: 'no', power_supply: 'yes' }, 'likelyCharged'],
   [{ fee: 'no', operator: 'Marmot National Park' }, 'likelyCharged'],
+  [{ fee: 'no', operator: 'Marmot State Park' }, 'likelyCharged'],
+  [{ fee: 'no', website: 'https://dnr.wa.gov/marmot' }, 'likelyCharged'],
+  [{ fee: 'no', website: 'https://marmotcampground.com' }, 'likelyCharged'],
+  [{ fee: 'no', access: 'permit' }, 'likelyCharged'],
+  [{ fee: 'no', reservation: 'required' }, 'likelyCharged'],
+  [{ fee: 'no', backcountry: 'yes', dog: 'no' }, 'likelyCharged'],
+  [{ fee: 'no', operator: 'Marmot State Forest' }, 'free'],
 ])('derives the fee claim of %j', (tags, expected) => {
   expect(getOsmFeeFlag(tags)).toBe(expected);
 });
@@ -21,6 +28,9 @@ it.each([
   [{ abandoned: 'yes' }, 'closed'],
   [{ group_only: 'yes' }, 'group only'],
   [{ access: 'customers' }, 'private or youth camp'],
+  [{ tents: 'no' }, 'not a campsite'],
+  [{ tents: 'no', caravans: 'yes' }, undefined],
+  [{ shelter_type: 'picnic_shelter' }, 'not a campsite'],
   [{ scout: 'yes' }, 'private or youth camp'],
   [{ operator: 'Marmot LLC' }, 'private or youth camp'],
 ])('derives the exclusion of %j', (tags, expected) => {
@@ -41,7 +51,11 @@ it.each([
   [{ caravans: 'no' }, []],
   [{ backcountry: 'yes' }, ['backcountry']],
   [{ backcountry: 'yes', name: 'Marmot County Park' }, []],
+  [{ backcountry: 'yes', toilets: 'vault' }, []],
+  [{ backcountry: 'yes', operator: 'State of Maine' }, ['possibleShore', 'backcountry']],
   [{ canoe: 'yes' }, ['boatOnly']],
+  [{ website: 'https://marmotwatertrail.org' }, ['boatOnly']],
+  [{ website: 'https://example.org/marmot-marine-park' }, ['island']],
   [{ operator: 'Marmot Hiking Trail Association' }, ['hikeOnly']],
   [{ '4wd_only': 'yes' }, ['highClearance']],
 ])('derives the access signals of %j', (tags, expected) => {
@@ -53,8 +67,8 @@ it.each([
   [{ drinking_water: 'untreated' }, { water: false }],
   [{ toilets: 'vault' }, { toilets: true }],
   [{ dog: 'leashed' }, { pets: true }],
-  [{ caravans: 'yes' }, {}],
-  [{ caravans: 'no' }, { bigRig: false }],
+  [{ caravans: 'yes' }, { rvs: true }],
+  [{ caravans: 'no' }, { bigRig: false, rvs: false }],
   [{ large_vehicles: 'yes' }, { bigRig: true }],
   [{ openfire: 'permit' }, {}],
 ])('derives the facts of %j', (tags, expected) => {

@@ -28,13 +28,17 @@ const CAPTURES = [
 const FEE_FLAGS: Record<string, FeeClaim> = { 'No Fee': 'free', Fee: 'charged' };
 /** Areas whose points are typed "No Fee" although BLM's text for the area states a boater pass or a nightly fee. */
 const FEE_AREA = /deschutes[ -]wild|john[ -]day[ -]wild|gerber-recreation/i;
-const RIVER_CAMP_NAME = /\b[A-Z]\d+\.\d+ ?[LRI]\b|\briver camp\b/i;
+/** BLM charges for the permit to float the wild section of the Rogue, whose camps carry an "R" river mile. */
+const ROGUE_RIVER_MILE = /\bR\d+\.\d+ ?[LRI]\b/;
+const RIVER_CAMP_NAME = /\b[A-Z]\d+\.\d+ ?[LRI]\b|\w river camp\b/i;
 
 export function readBlmPoints(sourceDirectory: string): SourceRecord[] {
   return CAPTURES.flatMap(({ fileName, capturedOn }) =>
     readJsonLines(join(sourceDirectory, fileName), campsiteSchema).map((row): SourceRecord => {
       const subtypeSegments = row.FET_SUBTYPE.split(' - ');
       const isPrimitive = subtypeSegments.includes('Primitive') || subtypeSegments.includes('Undeveloped');
+      const isInFeeArea =
+        FEE_AREA.test(`${row.UNIT_NAME} ${row.WEB_LINK}`) || ROGUE_RIVER_MILE.test(row.FET_NAME);
       return {
         key: `blm:${row.Original_GlobalID}`,
         references: parseUrlKeys(row.WEB_LINK),
@@ -48,11 +52,11 @@ export function readBlmPoints(sourceDirectory: string): SourceRecord[] {
         areaName: row.UNIT_NAME,
         isCampsite: true,
         kind: isPrimitive ? 'primitive' : 'campground',
-        feeFlag: FEE_AREA.test(`${row.UNIT_NAME} ${row.WEB_LINK}`)
-          ? 'charged'
-          : FEE_FLAGS[subtypeSegments.at(-1) ?? ''],
+        feeFlag: isInFeeArea ? 'charged' : FEE_FLAGS[subtypeSegments.at(-1) ?? ''],
         accessSignals: selectKeys<AccessSignal>({
           boatOnly: RIVER_CAMP_NAME.test(row.FET_NAME),
+          // Most of BLM's roadless points are river camps, and the dataset does not say which.
+          possibleShore: isPrimitive,
           developedCampground: !isPrimitive,
         }),
         text: { description: row.DESCRIPTION },

@@ -6,10 +6,13 @@ import type { SourceRecord } from '../sourceRecord';
 import { textField } from './fields';
 import { readJsonLines } from './readJsonLines';
 
+const FOOT_MARK = /(?<=\b(?:under|over|to|than|length:?) \d{2}) \| /gi;
+
 /** The capture replaced both apostrophes and line breaks with ` | ` and joined paragraphs without a space. */
 export function repairArchiveText(text: string): string {
   return text
     .replace(/ \| (?=(?:s|t|ll|re|ve)\b)/g, "'")
+    .replace(FOOT_MARK, "' ")
     .replace(/ \| /g, '\n')
     .replace(/(?<=[a-z]{2}[.!])(?=[A-Z])/g, ' ');
 }

@@ -41,6 +41,10 @@ describe('fields', () => {
       "The miner's camp. Quiet\nNo water",
     );
   });
+
+  it('restores a foot mark of the 2016 pages', () => {
+    expect(repairArchiveText('Keep rigs under 28 | long')).toBe("Keep rigs under 28' long");
+  });
 });
 
 describe('Forest Service', () => {
@@ -87,7 +91,8 @@ describe('BLM', () => {
     [{ FET_SUBTYPE: 'Campsite - Primitive - Non Reservable - Fee' }, { feeFlag: 'charged' }],
     [{ FET_SUBTYPE: 'Campground' }, { feeFlag: undefined }],
     [{ UNIT_NAME: 'Deschutes Wild and Scenic River' }, { feeFlag: 'charged' }],
-    [{ FET_NAME: 'Marmot Bar (R1.25L)' }, { accessSignals: ['boatOnly'] }],
+    [{ FET_NAME: 'Marmot Bar (R1.25L)' }, { feeFlag: 'charged' }],
+    [{ FET_NAME: 'Marmot Bar (M1.25L)' }, { feeFlag: 'free', accessSignals: ['boatOnly', 'possibleShore'] }],
     [{ _coordinate_offset_m: 900 }, { position: null }],
   ])('reads a point with %j', (fields, expected) => {
     const row = {
