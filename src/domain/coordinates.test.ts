@@ -3,6 +3,8 @@ import fc from 'fast-check';
 import { PROPERTY_OPTIONS } from '../../test/arbitraries';
 import { parseCoordinates } from './coordinates';
 import { getDistanceMi } from './geo';
+import { formatShareMessage } from './placeLinks';
+import { MAX_QUERY_LENGTH } from './searchQuery';
 
 const MOAB = { lat: 38.5733, lon: -109.5498 };
 const TEN_METERS_MI = 10 / 1609.344;
@@ -29,6 +31,23 @@ it.each([
   '109.5498W 38.5733N',
   '38.5733 north, 109.5498 west',
   '38.5733 N, -109.5498 W',
+  'Long: -109.5498, Lat: 38.5733',
+  'lng=-109.5498&lat=38.5733',
+  '38.5733-109.5498',
+  '38.5733, - 109.5498',
+  '38.5733 | -109.5498,',
+  '"38.5733, -109.5498"',
+  'Coordinates: 38.5733, -109.5498 (WGS84)',
+  'Sam’s Creek 2 — 38.5733, -109.5498',
+  formatShareMessage({ name: 'Juniper Flat', ...MOAB }),
+  'https://www.google.com/maps/place/Camp/@38.61,-109.61,12z/data=!3m1!4b1!8m2!3d38.5733!4d-109.5498!16s',
+  'https://www.google.com/maps/search/38.5733,+-109.5498?entry=tts',
+  'https://www.google.com/maps/dir/?api=1&origin=40.1234,-111.1234&destination=38.5733,-109.5498',
+  'maps.google.com/?ll=38.61,-109.61&q=38.5733,%20-109.5498',
+  'https://www.openstreetmap.org/?mlat=38.5733&mlon=-109.5498#map=12/38.61/-109.61',
+  'https://www.openstreetmap.org/#map=12/38.5733/-109.5498',
+  'https://caltopo.com/map.html#ll=38.5733,-109.5498&z=14',
+  'https://osmand.net/map/?pin=38.5733,-109.5498#12/38.61/-109.61',
 ])('reads %j exactly', (text) => {
   expect(parseCoordinates(text)).toEqual(MOAB);
 });
@@ -44,15 +63,20 @@ it.each([
   `38 deg 34' 23,9" N 109 deg 32' 59,3" W`,
   '38 34 23.9 -109 32 59.3',
   '38 34.398 -109 32.988',
+  '38-34-23.9N 109-32-59.3W',
+  '38:34:23.9 N, 109:32:59.3 W',
+  '38d 34m 23.9s N 109d 32m 59.3s W',
+  'N38*34.398 W109*32.988',
 ])('reads %j within 10 m', (text) => {
   expect(getDistanceMi(parseCoordinates(text), MOAB)).toBeLessThan(TEN_METERS_MI);
 });
 
 it.each([
   ['38.5, -109.55', { lat: 38.5, lon: -109.55 }],
+  ['lon -85.3 lat 35.1', { lat: 35.1, lon: -85.3 }],
   ['38, -109', { lat: 38, lon: -109 }],
   [`-0°30' 0°15'`, { lat: -0.5, lon: 0.25 }],
-])('keeps the value of the short form %j', (text, expected) => {
+])('keeps the value of %j', (text, expected) => {
   expect(parseCoordinates(text)).toEqual(expected);
 });
 
@@ -74,8 +98,15 @@ it.each([
   '38.5.1, -109.5',
   '38.5, -109.5, 12.5',
   'geo:0,0?q=Moab',
+  'Camp at 38.5733, 109.5498 W',
+  'From 38.5733, -109.5498 to 39.1234, -110.1234',
 ])('rejects %j', (text) => {
   expect(parseCoordinates(text)).toBeNull();
+});
+
+it('reads a Google Maps place link that the search field has limited', () => {
+  const link = `https://www.google.com/maps/place/${'Long+Name+'.repeat(8)}/@38.61,-109.61,12z/data=${'!4m6'.repeat(30)}!3d38.5733!4d-109.5498`;
+  expect(parseCoordinates(link.slice(0, MAX_QUERY_LENGTH))).toEqual(MOAB);
 });
 
 it('rejects 10,000 pasted characters', () => {

@@ -67,6 +67,10 @@ it.each([
   ['north fork lutsel campground', ['N Fk Łutsel CG']],
   ['mount washington', ['Mount Washington Trailhead', 'Mount Adams']],
   ['la sal', ['Upper La Sal', 'Salmon Landing']],
+  ['stone cellar campground', ['Stone Cellar']],
+  ['ash creek camp', ['Ash Creek Camp']],
+  ['free camping in arizona', ['Upper Ash Creek', 'Ash Creek']],
+  ['ash creek az usa', ['Ash Creek', 'Upper Ash Creek']],
   ['rock and pine', ['Rock & Pine']],
   ['dead horse 2', ['Deadhorse (Site #2)']],
 ])('finds %j', (query, expectedNames) => {

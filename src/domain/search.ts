@@ -1,5 +1,5 @@
 import { getNameIndex, visitNamesContaining } from './nameIndex';
-import { interpretQuery, type Interpretation } from './searchQuery';
+import { interpretQuery, searchWithFallback, type Interpretation } from './searchQuery';
 
 export { MAX_QUERY_LENGTH } from './searchQuery';
 
@@ -89,5 +89,7 @@ export function findMatches<T extends Place>(
 /** Returns the sites that match `query` by name and state, best first. A blank query matches every site. */
 export function searchSites<T extends Place>(sites: readonly T[], query: string): readonly T[] {
   if (query.trim() === '') return sites;
-  return findMatches(sites, interpretQuery(query)).map(({ item }) => item);
+  return searchWithFallback(query, (text) => findMatches(sites, interpretQuery(text))).map(
+    ({ item }) => item,
+  );
 }

@@ -2,7 +2,8 @@ import { expandAbbreviations } from './abbreviations';
 import { foldWords } from './foldText';
 import { STATE_NAMES } from './states';
 
-export const MAX_QUERY_LENGTH = 100;
+/** Holds a pasted map link, whose coordinates can follow several hundred characters. */
+export const MAX_QUERY_LENGTH = 500;
 
 /** One way to read a query. "pine co" is both the start of "Pine Cove" and "Pine" in Colorado. */
 export type Interpretation =
@@ -19,6 +20,7 @@ export type Interpretation =
 const MAX_STATE_WORD_COUNT = 3;
 const MIN_STATE_PREFIX_LENGTH = 3;
 const COUNTRY_SUFFIX = /,\s*(usa?|united states|canada)\s*$/i;
+const GENERIC_WORD = /\b(?:camp(?:ing|ground|site)?s?|cg|dispersed|free|near|in(?= \w)|usa|\d{5})\b/gi;
 
 const STATES = Object.entries(STATE_NAMES).map(([code, name]) => ({ code, name: name.toLowerCase() }));
 
@@ -81,4 +83,12 @@ export function interpretQuery(query: string): Interpretation[] {
 export function findNamedState(query: string): string | null {
   const [first] = interpretQuery(query);
   return first?.kind === 'state' ? (first.states[0] ?? null) : null;
+}
+
+/** Returns the results for `query` or, without any, for `query` less its ZIP code and words such as "camping". */
+export function searchWithFallback<Result>(query: string, search: (query: string) => Result[]): Result[] {
+  const results = search(query);
+  if (results.length > 0) return results;
+  const specificQuery = query.replace(GENERIC_WORD, ' ');
+  return specificQuery === query ? results : search(specificQuery);
 }

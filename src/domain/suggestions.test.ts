@@ -27,6 +27,8 @@ it.each([
   ['moab ut', ['Moab, UT', 'Moab Rim']],
   ['moab uta', ['Moab, UT', 'Moab Rim']],
   ['Moab, Utah', ['Moab, UT', 'Moab Rim']],
+  ['Moab, UT 84532', ['Moab, UT', 'Moab Rim']],
+  ['camping near salt lake', ['Salt Lake City, UT']],
   ['saint george', ['St. George, UT']],
   ['lake city', ['Salt Lake City, UT']],
   ['springfield or', ['Springfield, OR']],

@@ -1,7 +1,7 @@
 import { parseCoordinates } from './coordinates';
 import type { Coordinate } from './geo';
 import { findMatches } from './search';
-import { interpretQuery } from './searchQuery';
+import { interpretQuery, searchWithFallback } from './searchQuery';
 import type { SiteSummary } from './site';
 import type { Town } from './town';
 
@@ -17,17 +17,10 @@ const MAX_STATE_COUNT = 3;
 const RESERVED_TOWN_COUNT = 3;
 
 /**
- * Returns the coordinate in `text`, or else the states, then the towns and sites by rank. Ties put towns
- * first and follow the order of `towns`, which is by descending population.
+ * Returns the states, then the towns and sites by rank. Ties put towns first and follow the order of `towns`,
+ * which is by descending population.
  */
-export function getSuggestions(
-  sites: readonly SiteSummary[],
-  towns: readonly Town[],
-  text: string,
-): Suggestion[] {
-  const coordinate = parseCoordinates(text);
-  if (coordinate !== null) return [{ kind: 'coordinate', coordinate }];
-
+function suggestPlaces(sites: readonly SiteSummary[], towns: readonly Town[], text: string): Suggestion[] {
   const interpretations = interpretQuery(text);
   const states = interpretations.flatMap((interpretation) =>
     interpretation.kind !== 'name' && interpretation.terms.length === 0 ? interpretation.states : [],
@@ -55,4 +48,15 @@ export function getSuggestions(
 
   const placeRows = [...townRows, ...siteRows].sort((first, second) => first.rank - second.rank);
   return [...stateSuggestions, ...placeRows.map(({ suggestion }) => suggestion)];
+}
+
+/** Returns the coordinate in `text`, or else the places that it names. */
+export function getSuggestions(
+  sites: readonly SiteSummary[],
+  towns: readonly Town[],
+  text: string,
+): Suggestion[] {
+  const coordinate = parseCoordinates(text);
+  if (coordinate !== null) return [{ kind: 'coordinate', coordinate }];
+  return searchWithFallback(text, (query) => suggestPlaces(sites, towns, query));
 }
