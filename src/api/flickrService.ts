@@ -46,7 +46,7 @@ const searchSchema = z.discriminatedUnion('stat', [
   z.object({ stat: z.literal('fail'), code: z.coerce.number() }),
 ]);
 
-function toPhoto(photo: z.infer<typeof flickrPhotoSchema>): Photo {
+function readPhoto(photo: z.infer<typeof flickrPhotoSchema>): Photo {
   const urlPrefix = `https://live.staticflickr.com/${photo.server}/${photo.id}_${photo.secret}`;
   const mediumUrl = photo.url_z || photo.url_m || `${urlPrefix}.jpg`;
   return {
@@ -75,7 +75,7 @@ export function createFlickrService({
       const response = await sendRequest({ url: '/services/rest/', params, signal });
       const search = response.parseBody(searchSchema);
       if (search.stat === 'fail') throw new ServiceError(`Flickr search failed with code ${search.code}`);
-      return search.photos.photo.slice(0, MAX_PHOTO_COUNT).map(toPhoto);
+      return search.photos.photo.slice(0, MAX_PHOTO_COUNT).map(readPhoto);
     },
   };
 }

@@ -146,21 +146,29 @@ const periodSchema = z.pipe(
 
 export const forecastSchema = z.object({ properties: z.object({ periods: z.array(periodSchema) }) });
 
-const alertSchema = z.pipe(
-  z.object({
-    properties: z.object({
-      id: z.string(),
-      event: z.string(),
-      severity: z.catch(z.enum(ALERT_SEVERITIES), 'Unknown'),
-      headline: optionalTextSchema,
-      description: optionalTextSchema,
-      instruction: optionalTextSchema,
-      onset: z.nullish(dateTimeSchema),
-      ends: z.nullish(dateTimeSchema),
-      expires: z.nullish(dateTimeSchema),
-    }),
-  }),
-  z.transform(({ properties }): WeatherAlert => ({
+const alertPropertiesSchema = z.object({
+  id: z.string(),
+  status: optionalTextSchema,
+  messageType: optionalTextSchema,
+  event: z.string(),
+  severity: z.catch(z.enum(ALERT_SEVERITIES), 'Unknown'),
+  headline: optionalTextSchema,
+  description: optionalTextSchema,
+  instruction: optionalTextSchema,
+  onset: z.nullish(dateTimeSchema),
+  ends: z.nullish(dateTimeSchema),
+  expires: z.nullish(dateTimeSchema),
+});
+
+type AlertProperties = z.infer<typeof alertPropertiesSchema>;
+
+/** A cancellation repeats the `event` that it ends, and the zone query also returns tests and exercises. */
+function isHazard({ status, messageType }: AlertProperties): boolean {
+  return (status ?? 'Actual') === 'Actual' && messageType !== 'Cancel';
+}
+
+function readAlert(properties: AlertProperties): WeatherAlert {
+  return {
     id: properties.id,
     event: properties.event,
     severity: properties.severity,
@@ -169,9 +177,17 @@ const alertSchema = z.pipe(
     instruction: unwrapText(properties.instruction),
     startsAt: properties.onset ?? null,
     endsAt: properties.ends ?? properties.expires ?? null,
-  })),
-);
+  };
+}
 
-export const alertsSchema = z.object({ features: z.array(alertSchema) });
+export const alertsSchema = z.pipe(
+  z.object({ features: z.array(z.object({ properties: alertPropertiesSchema })) }),
+  z.transform(({ features }) =>
+    features
+      .map(({ properties }) => properties)
+      .filter(isHazard)
+      .map(readAlert),
+  ),
+);
 
 export const invalidParameterSchema = z.object({ type: z.string().check(z.endsWith('InvalidParameter')) });

@@ -247,6 +247,10 @@ describe('fetchAlerts', () => {
     expect(await fetchAlerts(buildAlerts({ ends }))).toMatchObject([{ endsAt }]);
   });
 
+  it.each([{ messageType: 'Cancel' }, { status: 'Test' }])('omits an alert with %j', async (overrides) => {
+    expect(await fetchAlerts(buildAlerts(), buildAlerts(overrides))).toEqual([]);
+  });
+
   it('joins wrapped lines and keeps paragraphs', async () => {
     const alerts = await fetchAlerts(
       buildAlerts({ description: 'Strong\nwind.\n\n* WHERE...Ridges.', instruction: null }),

@@ -69,7 +69,7 @@ export function createNwsService(options: ClientOptions): WeatherService {
   async function fetchPointAlerts(coordinate: Coordinate, signal?: AbortSignal) {
     const response = await sendGet(`/alerts/active?status=actual&point=${formatPoint(coordinate)}`, signal);
     const isOutsideCoverage = response.status === 400 && response.matchesBody(invalidParameterSchema);
-    return isOutsideCoverage ? [] : response.parseBody(alertsSchema).features;
+    return isOutsideCoverage ? [] : response.parseBody(alertsSchema);
   }
 
   /** A point query can omit the alerts of a fire zone, such as a red flag warning. */
@@ -77,7 +77,7 @@ export function createNwsService(options: ClientOptions): WeatherService {
     const zoneId = (await fetchPointLinks(coordinate))?.fireWeatherZone?.split('/').pop();
     if (!zoneId) return [];
     const response = await sendGet(`/alerts/active/zone/${encodeURIComponent(zoneId)}`, signal);
-    return response.parseBody(alertsSchema).features;
+    return response.parseBody(alertsSchema);
   }
 
   return {
