@@ -1,7 +1,9 @@
-import { buildFavorite, buildSite } from '../../test/builders';
+import { buildFavorite, buildSite, buildSiteSummary } from '../../test/builders';
 import { createTestDependencies } from '../../test/createTestDependencies';
 import { readSavedPlaces } from '../database/savedPlaceRepository';
+import { parseGpx } from '../domain/gpx/parseGpx';
 import { serializeGpx } from '../domain/gpx/serializeGpx';
+import { sitesLoaded } from './catalogSlice';
 import { editNote, removePlace, saveNoteDrafts, toggleFavorite } from './favoritePersistence';
 import { selectNote, getSavedPlaces } from './favoriteSelectors';
 import { exportGpxFile, importGpxFile } from './favoriteTransfer';
@@ -133,6 +135,16 @@ describe('import and export', () => {
     await dispatch(saveNoteDrafts());
 
     expect(await readNotes()).toEqual(['shady\nwindy']);
+  });
+
+  it('exports the name and position that a data update gave the site', async () => {
+    const { dispatch, getState, sharing } = await startStore();
+    await dispatch(toggleFavorite(ID));
+    const site = { name: 'Juniper Bench', lat: 38.6, lon: -109.6 };
+    dispatch(sitesLoaded({ sites: [buildSiteSummary(site)], meta: getState().catalog.meta }));
+    await dispatch(exportGpxFile(0));
+
+    expect(parseGpx(sharing.shareFile.mock.calls[0][0].content)).toMatchObject([site]);
   });
 
   it('exports a note that is not stored yet', async () => {

@@ -60,13 +60,13 @@ const addPlace =
   };
 
 const deletePlace =
-  (id: string, offersUndo: boolean): AppThunk<Promise<void>> =>
+  (id: string, shouldOfferUndo: boolean): AppThunk<Promise<void>> =>
   async (dispatch, getState, { database }) => {
     const place = selectSavedPlace(getState(), id);
     if (!place) return;
     await deleteSavedPlace(database, place);
     dispatch(placeRemoved(place));
-    if (!offersUndo) return;
+    if (!shouldOfferUndo) return;
     dispatch(
       toastShown({
         message: `Removed ${place.name}`,

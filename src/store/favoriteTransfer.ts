@@ -3,7 +3,8 @@ import { parseGpx } from '../domain/gpx/parseGpx';
 import { planExport } from '../domain/gpx/planExport';
 import { planImport, type ImportSummary } from '../domain/gpx/planImport';
 import { serializeGpx } from '../domain/gpx/serializeGpx';
-import { getPlaceId } from '../domain/savedPlace';
+import { createFavorite, getPlaceId, type SavedPlace } from '../domain/savedPlace';
+import { selectSitesById } from './browseSelectors';
 import { getDraftPlaces, STORAGE_HINT, writeNoteDrafts } from './favoritePersistence';
 import { getSavedPlaces } from './favoriteSelectors';
 import { enqueueWrite, storePlaces } from './favoriteWriteQueue';
@@ -52,9 +53,17 @@ export const importGpxFile =
     }
   };
 
+/** A favorite stores its site as it was when saved, and a data update can rename or move the site. */
+function applyCurrentSite(state: RootState, place: SavedPlace): SavedPlace {
+  const site = selectSitesById(state).get(getPlaceId(place));
+  return site ? { ...createFavorite(site, place.addedAt), note: place.note } : place;
+}
+
 /** Includes notes that could not be stored, since an export may be their only copy. */
 export function getExportParts(state: RootState): GpxWaypoint[][] {
-  const places = [...getSavedPlaces(state), ...getDraftPlaces(state)];
+  const places = [...getSavedPlaces(state), ...getDraftPlaces(state)].map((place) =>
+    applyCurrentSite(state, place),
+  );
   return planExport([...new Map(places.map((place) => [getPlaceId(place), place])).values()]);
 }
 

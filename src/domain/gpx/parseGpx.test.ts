@@ -32,6 +32,8 @@ describe('parseGpx', () => {
       CLEAN_FILE.replace('<desc>Shady\nQuiet', '<cmt>Quiet</cmt><desc>Shady'),
     ],
     ['markup in the description', CLEAN_FILE.replace('Shady\nQuiet', '<b>Shady</b><br/>Quiet')],
+    ['paragraphs in the description', CLEAN_FILE.replace('Shady\nQuiet', '<p>Shady</p><p>Quiet</p>')],
+    ['a zero time', CLEAN_FILE.replace('<name>', '<time>1970-01-01T00:00:00Z</time><name>')],
     ['an unreadable time', CLEAN_FILE.replace('<name>', '<time>last June</time><name>')],
   ])('reads a file with %s', (_kind, xml) => {
     expect(parseGpx(xml)).toEqual([EXPECTED]);

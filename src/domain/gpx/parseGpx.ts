@@ -10,6 +10,7 @@ type XmlNode = { '#text'?: string; ':@'?: Record<string, string> } & Record<stri
 const WAYPOINT_START_TAG = /<(?:[\w.-]+:)?wpt[\s>]/g;
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 const DATE_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d{1,3})?)\d*(Z|[+-]\d\d:\d\d)?$/;
+const LINE_ENDING_TAGS = ['br', 'div', 'li', 'p'];
 
 const NOT_GPX_MESSAGE = 'This isn’t a GPX file. Choose a file whose name ends in .gpx.';
 
@@ -35,9 +36,12 @@ function getChildren(nodes: XmlNode[], tagName: string): XmlNode[] {
 
 /** Includes the text of nested markup, which some apps put in a description. */
 function getTextContent(nodes: XmlNode[]): string {
-  const getNodeText = (node: XmlNode) =>
-    'br' in node ? '\n' : (node['#text'] ?? getTextContent(Object.values(node).find(Array.isArray) ?? []));
-  return nodes.map(getNodeText).join('');
+  return nodes
+    .map((node) => {
+      const text = node['#text'] ?? getTextContent(Object.values(node).find(Array.isArray) ?? []);
+      return LINE_ENDING_TAGS.some((tagName) => tagName in node) ? `${text}\n` : text;
+    })
+    .join('');
 }
 
 /** Returns `NaN` unless `text` is a decimal number. */
@@ -45,11 +49,11 @@ function parseDegrees(text = ''): number {
   return DECIMAL.test(text.trim()) ? Number(text.replace(',', '.')) : NaN;
 }
 
-/** GPX times are UTC unless they state an offset. */
+/** GPX times are UTC unless they state an offset. Some apps write 1970 or year 1 for an unknown time. */
 function parseTime(text: string): string | undefined {
   const [, date, time, offset = 'Z'] = DATE_TIME.exec(text) ?? [];
   const timeMs = Date.parse(`${date}T${time}${offset}`);
-  return Number.isNaN(timeMs) ? undefined : new Date(timeMs).toISOString();
+  return timeMs > 0 ? new Date(timeMs).toISOString() : undefined;
 }
 
 /** Apps write a note to `desc`, to `cmt` or to both. */
