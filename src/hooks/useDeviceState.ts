@@ -1,11 +1,15 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { isWithinLifetime, MINUTE_MS } from '../domain/lifetime';
 import { connectivityChanged } from '../store/connectivitySlice';
 import { saveNoteDrafts } from '../store/favoritePersistence';
-import { positionReceived, refreshPermission } from '../store/locationSlice';
+import { positionExpired, positionReceived, refreshPermission } from '../store/locationSlice';
 import { useDependencies } from './useDependencies';
 import { useAppDispatch, useAppSelector } from './useStore';
+
+/** The position is not watched in the background, where the phone can travel any distance. */
+const BACKGROUND_POSITION_LIFETIME_MS = 2 * MINUTE_MS;
 
 /** Keeps connectivity, the location permission and the position current in the store, and saves notes on backgrounding. */
 export function useDeviceState(): void {
@@ -28,6 +32,15 @@ export function useDeviceState(): void {
     });
     return () => subscription.remove();
   }, [dispatch]);
+
+  useEffect(() => {
+    if (!isInBackground) return;
+    const startMs = Date.now();
+    return () => {
+      if (!isWithinLifetime(startMs, BACKGROUND_POSITION_LIFETIME_MS, Date.now()))
+        dispatch(positionExpired());
+    };
+  }, [dispatch, isInBackground]);
 
   useEffect(() => {
     if (!isGranted || isInBackground) return;

@@ -32,10 +32,16 @@ export const locationSlice = createSlice({
     locatingStarted(state) {
       state.status = 'locating';
     },
+    /** Keeps the anchor until the next result, so the list does not reorder while it waits for a fix. */
+    positionExpired(state) {
+      state.position = null;
+    },
     positionReceived(state, { payload: result }: PayloadAction<PositionResult>): LocationState {
       if (result.status === 'denied') return { ...initialState, permission: 'denied' };
       if (state.permission !== 'granted') return state;
-      if (result.status === 'unavailable') return { ...state, status: 'unavailable' };
+      if (result.status === 'unavailable') {
+        return { ...state, status: 'unavailable', anchor: state.position === null ? null : state.anchor };
+      }
 
       const { position } = result;
       const hasMoved = state.anchor === null || getDistanceMi(state.anchor, position) > ANCHOR_TOLERANCE_MI;
@@ -45,7 +51,8 @@ export const locationSlice = createSlice({
   },
 });
 
-export const { permissionChanged, locatingStarted, positionReceived } = locationSlice.actions;
+export const { permissionChanged, locatingStarted, positionExpired, positionReceived } =
+  locationSlice.actions;
 
 /** Reads the permission without showing the system prompt. */
 export const refreshPermission =
