@@ -1,18 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { padBounds } from '../src/domain/mercator';
 import { MarkerLayer } from '../src/platform/mapDrawing/MarkerLayer';
-
-const WIDTH = 390;
-const HEIGHT = 760;
-
-function getViewport(camera) {
-  const center = { west: camera.lon, east: camera.lon, south: camera.lat, north: camera.lat };
-  const { west, east } = padBounds(center, WIDTH / 2, camera.zoom);
-  const { south, north } = padBounds(center, HEIGHT / 2, camera.zoom);
-  return { camera, bounds: { west, east, south, north } };
-}
+import { buildViewport } from './buildViewport';
 
 function TestMarker({ label, onPress }) {
   return <Pressable role={onPress ? 'button' : 'img'} aria-label={label} onPress={onPress} />;
@@ -28,7 +18,7 @@ export function TestMap({ ref, ...props }) {
   const reportLoad = useEffectEvent(props.onLoad);
 
   useImperativeHandle(ref, () => ({ moveCamera: setCamera }), []);
-  useEffect(() => void reportViewport(getViewport(camera)), [camera]);
+  useEffect(() => void reportViewport(buildViewport(camera)), [camera]);
   useEffect(() => void reportLoad(), []);
 
   return (

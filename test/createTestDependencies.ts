@@ -1,29 +1,29 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
 import { createTestDatabase } from './createTestDatabase';
 import { createTestServices } from './createTestServices';
+import { readBundledText } from './readBasemap';
 import { TestMap } from './TestMap';
-
-const DATA_DIRECTORY = path.join(__dirname, '../src/assets/data');
 
 export const MOAB = { lat: 38.5733, lon: -109.5498, accuracyM: 10 };
 
-function readDataFile(fileName) {
-  return fs.readFileSync(path.join(DATA_DIRECTORY, fileName), 'utf8');
+export function readRealSites() {
+  return JSON.parse(readBundledText('sites.json'));
 }
 
-export function readRealSites() {
-  return JSON.parse(readDataFile('sites.json'));
+/** Returns a real site that passes `predicate` and whose name occurs in no other site's name. */
+export function findUniquelyNamedSite(predicate) {
+  const sites = readRealSites();
+  return sites.find(
+    (site) => predicate(site) && sites.filter(({ name }) => name.includes(site.name)).length === 1,
+  );
 }
 
 /** Serves `sites` as the bundled file, or the real sites when `sites` is omitted. */
 export function createBundledData({ sites, version = '2027.1.1' } = {}) {
   const meta = sites
     ? { version, siteCount: sites.length, builtAt: '2027-01-10' }
-    : JSON.parse(readDataFile('meta.json'));
+    : JSON.parse(readBundledText('meta.json'));
   const readText = jest.fn(async (fileName) =>
-    sites && fileName === 'sites.json' ? JSON.stringify(sites) : readDataFile(fileName),
+    sites && fileName === 'sites.json' ? JSON.stringify(sites) : readBundledText(fileName),
   );
   return { meta, readText };
 }

@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { HOUR_MS } from '../src/domain/lifetime';
 
 export function buildWeatherSnapshot(overrides = {}) {
   return {

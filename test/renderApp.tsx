@@ -19,9 +19,11 @@ export function mountApp(dependencies) {
   );
 }
 
-/** Lets pending promises and the tab navigator's 32 ms transition timer settle. */
+/** Lets pending promises settle, then a 16 ms mock animation and the tab navigator's 32 ms timer that follows it. */
 export function flushUpdates() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+  return act(async () => {
+    for (const durationMs of [20, 40]) await new Promise((resolve) => setTimeout(resolve, durationMs));
+  });
 }
 
 export async function launchApp(dependencies) {

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import type { SqlDatabase } from '../platform/sqlDatabase';
 
-/** Six rows a site, so the cache holds the last 200 sites that were opened. */
+/** Six rows a site, so the cache holds about the last 200 sites that were fetched. */
 export const MAX_CACHE_ROW_COUNT = 1200;
 
 export interface CacheKey {

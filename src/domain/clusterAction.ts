@@ -10,13 +10,14 @@ export type ClusterAction =
   | { kind: 'zoom'; coordinates: Coordinate[]; /** A zoom at which the cluster splits. */ minZoom: number }
   | { kind: 'choose'; sites: SiteSummary[] };
 
-function shareOneCluster(sites: SiteSummary[], index: ClusterIndex): boolean {
-  return sites.slice(0, 1).some(({ lat, lon }) =>
-    getClusters(index, { west: lon, south: lat, east: lon, north: lat }).some((cluster) => {
-      const members = new Set(cluster.sites);
-      return sites.every((site) => members.has(site));
-    }),
-  );
+function areInOneCluster(sites: SiteSummary[], index: ClusterIndex): boolean {
+  const [firstSite] = sites;
+  if (firstSite === undefined) return false;
+  const { lat, lon } = firstSite;
+  return getClusters(index, { west: lon, south: lat, east: lon, north: lat }).some((cluster) => {
+    const members = new Set(cluster.sites);
+    return sites.every((site) => members.has(site));
+  });
 }
 
 /** Decides what a press on the cluster of `sites` does. A `zoom` action always exceeds `cameraZoom`. */
@@ -29,7 +30,7 @@ export function getClusterAction(
   const { width, height } = getProjectedExtent(sites);
   const spanningZoom = Math.ceil(getZoomForSpan(Math.hypot(width, height), CLUSTER_RADIUS));
   for (let zoom = Math.max(getClusterZoom(cameraZoom) + 1, spanningZoom); zoom <= MAX_ZOOM; zoom++) {
-    if (!shareOneCluster(sites, getIndex(zoom))) return { kind: 'zoom', coordinates: sites, minZoom: zoom };
+    if (!areInOneCluster(sites, getIndex(zoom))) return { kind: 'zoom', coordinates: sites, minZoom: zoom };
   }
   return { kind: 'choose', sites: sortSitesByName(sites) };
 }

@@ -4,7 +4,7 @@ export const photoSchema = z.object({
   photoId: z.string(),
   /** A 150 px square. */
   thumbUrl: z.string(),
-  /** About 500 px on the long side. */
+  /** 500 or 640 px on the long side. */
   mediumUrl: z.string(),
   largeUrl: z.string(),
   /** Empty for an untitled photo. */

@@ -1,8 +1,7 @@
 import { getMoonIllumination, getTimes } from 'suncalc';
 
+import { DAY_MS } from './lifetime';
 import type { Site } from './site';
-
-const DAY_MS = 86_400_000;
 
 const MOON_PHASE_NAMES = [
   'New moon',

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { OnlineServices } from '../api/onlineServices';
+import type { OperatingSystem } from '../domain/placeLinks';
 import type { SystemAppearance } from '../platform/appearance';
 import type { Connectivity } from '../platform/connectivity';
 import type { LocationProvider } from '../platform/location';
@@ -11,7 +12,7 @@ import type { BundledData, ImageCache, KeyValueStorage } from '../platform/stora
 
 /** Everything that an entry point hands to `App`. Thunks receive it as their extra argument. */
 export interface AppDependencies {
-  operatingSystem: 'android' | 'ios';
+  operatingSystem: OperatingSystem;
   MapView: ComponentType<MapViewProps>;
   appearance: SystemAppearance;
   database: SqlDatabase;

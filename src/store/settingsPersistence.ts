@@ -3,6 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { parseStoredSettings, type StoredSettings } from '../domain/storedSettings';
 import type { KeyValueStorage } from '../platform/storage';
 import { areaChosen, areaCleared, viewportChanged } from './browseSlice';
+import { STORAGE_HINT } from './favoritePersistence';
 import {
   amenityFilterToggled,
   filtersApplied,
@@ -41,7 +42,7 @@ const saveSetting =
     } catch {
       // The camera is saved after every pan and is not a choice of the user's, so its failure is not reported.
       if (key === 'camera') return;
-      dispatch(toastShown({ message: 'Couldn’t save that for next time. Your phone may be out of space.' }));
+      dispatch(toastShown({ message: `Couldn’t save that for next time. ${STORAGE_HINT}` }));
     }
   };
 

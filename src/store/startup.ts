@@ -12,7 +12,7 @@ import { startupChanged, type StartupFailure } from './startupSlice';
 import type { AppThunk } from './store';
 import { toastShown } from './toastSlice';
 
-function getFailure(error: unknown): StartupFailure {
+function classifyStartupError(error: unknown): StartupFailure {
   if (error instanceof DamagedBundleError) return 'damagedBundle';
   return error instanceof NewerSchemaError ? 'newerSchema' : 'storage';
 }
@@ -30,7 +30,9 @@ export const openStoredSites =
       dispatch(sitesLoaded({ sites, meta }));
       dispatch(startupChanged({ status: 'ready' }));
     } catch (error) {
-      dispatch(startupChanged({ status: 'failed', failure: getFailure(error), hasPreviousSites: false }));
+      dispatch(
+        startupChanged({ status: 'failed', failure: classifyStartupError(error), hasPreviousSites: false }),
+      );
     }
   };
 
@@ -49,7 +51,7 @@ export const startApp =
         );
       }
     } catch (error) {
-      dispatch(startupChanged({ status: 'failed', failure: getFailure(error), hasPreviousSites }));
+      dispatch(startupChanged({ status: 'failed', failure: classifyStartupError(error), hasPreviousSites }));
       return;
     }
     await dispatch(openStoredSites());

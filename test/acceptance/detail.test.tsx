@@ -1,15 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { readRealSites } from '../createTestDependencies';
+import { findUniquelyNamedSite } from '../createTestDependencies';
 import { openSite, pressButton, renderApp } from '../renderApp';
 
-const sites = readRealSites();
-const site = sites.find(
-  (candidate) =>
-    candidate.toilets &&
-    candidate.stayLimitDays > 1 &&
-    sites.filter(({ name }) => name.includes(candidate.name)).length === 1,
-);
+const site = findUniquelyNamedSite(({ toilets, stayLimitDays }) => toilets && stayLimitDays > 1);
 
 it('check 2: offline detail', async () => {
   await renderApp({ isOnline: false });

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { formatCount } from '../../src/domain/units';
-import { createBundledData, readRealSites } from '../createTestDependencies';
+import { createBundledData, findUniquelyNamedSite, readRealSites } from '../createTestDependencies';
 import { EMPTY_MESSAGE, swipeRow, typeNote } from '../favoritesSupport';
 import { openSite, openTab, pressButton, renderApp, restartApp } from '../renderApp';
 
 const SITES = readRealSites();
-const SITE = SITES.find(({ name }) => name === 'Hansen Mill Dispersed Camping');
+const SITE = findUniquelyNamedSite((site) => /^[\w ]+$/.test(site.name));
 
 async function saveFavorite(note) {
   await openSite(SITE.name);
@@ -15,7 +15,7 @@ async function saveFavorite(note) {
   await pressButton('Back');
 }
 
-test('check 5: favorite with note', async () => {
+it('check 5: favorite with note', async () => {
   await renderApp({ isOnline: false });
   await openTab('Favorites');
   expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
@@ -33,7 +33,7 @@ test('check 5: favorite with note', async () => {
   expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen();
 });
 
-test('check 12: data update keeps favorites', async () => {
+it('check 12: data update keeps favorites', async () => {
   const dependencies = await renderApp({ isOnline: false });
   await saveFavorite('shady pullout');
 
