@@ -9,15 +9,20 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({ CachesDirectoryPath: '/cache' 
 
 const OSM_URL_TEMPLATE = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
 
+async function chooseMapType(label) {
+  await pressButton('Map type');
+  await pressControl('radio', label);
+  await pressButton('Close');
+}
+
 it('check 10: map types', async () => {
   const dependencies = await renderApp({ MapView: PhoneMap });
   prepareNativeMap();
-  await pressButton('Map type');
 
-  await pressControl('radio', 'Satellite');
+  await chooseMapType('Satellite');
   expect(getNativeMap().props.mapType).toMatch(/satellite|hybrid/);
 
-  await pressControl('radio', 'OpenStreetMap');
+  await chooseMapType('OpenStreetMap');
   expect(getNativeMap()).toHaveProp('mapType', 'none');
   expect(screen.getByTestId('osm-tiles')).toHaveProp('urlTemplate', OSM_URL_TEMPLATE);
 

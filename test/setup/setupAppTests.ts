@@ -1,6 +1,8 @@
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
+jest.mock('@gorhom/bottom-sheet', () => require('./mockBottomSheet'));
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
