@@ -4,7 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
@@ -15,10 +15,13 @@ import { createThemedStyles } from '../styles/theme';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = { Map: MapIcon, List, Favorites: Star, Settings };
 
+/** VoiceOver has no tab role. It announces the children of a tab bar as tabs. */
+const TAB_BAR_ROLE = Platform.select({ ios: 'tabbar', default: 'tablist' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textSecondary';

@@ -72,6 +72,13 @@ it('measures from a chosen town when the location is denied', async () => {
   expect(getListedNames()).toEqual(['Mesquite Flat', 'Willow Wash', 'Aspen Bench']);
 });
 
+it('offers to search near a town whose name matches no site', async () => {
+  await renderList({ sites: sites.map((site) => ({ ...site, nearestTown: null })) });
+  await submitSearch('phoenix');
+  await pressButton('Search near Phoenix, AZ');
+  expect(getListedNames()).toEqual(['Mesquite Flat', 'Willow Wash', 'Aspen Bench']);
+});
+
 it('measures from submitted coordinates', async () => {
   await renderList();
   await submitSearch('38.5733° N, 109.5498° W');
@@ -86,7 +93,7 @@ it('opens the system settings from the location notice', async () => {
 
 it('says when the position is approximate', async () => {
   await renderList({ permission: 'granted', position: { ...MOAB, accuracyM: 3000 } });
-  expect(screen.getByText(/Your position is approximate/)).toBeOnTheScreen();
+  expect(screen.getByText(/Location is approximate/)).toBeOnTheScreen();
 });
 
 it('falls back to the name sort when the permission is revoked while running', async () => {

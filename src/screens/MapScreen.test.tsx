@@ -160,7 +160,7 @@ describe('locate me', () => {
 
   it.each([
     ['the permission is denied', { permission: 'denied' }, /Location is off/],
-    ['there is no fix', { position: null }, /Can’t get a position/],
+    ['there is no fix', { position: null }, /Couldn’t find your location/],
   ])('explains when %s', async (_condition, options, expectedText) => {
     await renderApp({ sites, ...options });
     await pressButton('Locate me');

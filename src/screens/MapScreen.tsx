@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DroppedPinCard } from '../components/map/DroppedPinCard';
@@ -25,7 +25,7 @@ import { requestLocation } from '../store/locationSlice';
 import { preferencesChanged } from '../store/settingsSlice';
 import type { TabScreenProps } from './routes';
 
-export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
+export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const isFocused = useIsFocused();
@@ -64,6 +64,11 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
     dispatch(preferencesChanged({ listSort: 'distance' }));
     navigation.navigate('List');
   }
+
+  const focus = route.params?.focus;
+  useEffect(() => {
+    if (focus) camera.showSite(focus);
+  }, [camera, focus]);
 
   useBackButton(isFocused && isCardOpen, clearSelection);
 

@@ -40,6 +40,12 @@ describe('a site', () => {
       expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it('opens its pin card on the map', async () => {
+    await openDetail();
+    await pressButton('Show on map');
+    expect(screen.getByLabelText('Selected pin')).toHaveTextContent(/Juniper Flat/);
+  });
+
   it.each(['elevationFt', 'stayLimitDays'])('shows an unknown %s as "Not listed"', async (field) => {
     await openDetail({ [field]: null });
     expect(screen.getByText('Not listed')).toBeOnTheScreen();

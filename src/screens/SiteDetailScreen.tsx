@@ -18,8 +18,9 @@ import { TrailsSection } from '../components/online/TrailsSection';
 import { WeatherSection } from '../components/online/WeatherSection';
 import { findNearestSites } from '../domain/nearestSites';
 import { useSiteRecord } from '../hooks/useSiteRecord';
-import { useAppSelector } from '../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { selectSitesById } from '../store/browseSelectors';
+import { pinSelected } from '../store/browseSlice';
 import { selectSavedPlace } from '../store/favoriteSelectors';
 import type { RootState } from '../store/store';
 import type { StackScreenProps } from './routes';
@@ -41,6 +42,7 @@ function isEqualIgnoringNote(first: object, second: object): boolean {
 
 export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDetail'>) {
   const { id } = route.params;
+  const dispatch = useAppDispatch();
   const place = useAppSelector((state) => selectPlace(state, id), isEqualIgnoringNote);
   const sites = useAppSelector((state) => state.catalog.sites);
   const { site, status, retryRead } = useSiteRecord(id);
@@ -54,6 +56,11 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
     () => findNearestSites(sites, { lat, lon }, NEAREST_SITE_COUNT, id).map((nearest) => nearest.site),
     [id, lat, lon, sites],
   );
+
+  function showOnMap() {
+    dispatch(pinSelected(id));
+    navigation.popTo('Tabs', { screen: 'Map', params: { focus: { lat, lon } } });
+  }
 
   function scrollToNote() {
     if (noteRef.current) layoutRef.current?.scrollToView(noteRef.current);
@@ -69,11 +76,11 @@ export function SiteDetailScreen({ navigation, route }: StackScreenProps<'SiteDe
     >
       {isSite ? (
         <>
-          <SiteHeading summary={place} site={site} />
+          <SiteHeading summary={place} site={site} onShowOnMap={showOnMap} />
           <AmenitiesSection flags={place} lteCarriers={site?.lteCarriers ?? null} />
         </>
       ) : (
-        <SavedPlaceHeading place={place} />
+        <SavedPlaceHeading place={place} onShowOnMap={showOnMap} />
       )}
       {/* These follow the record's text, so drawing them before it arrives would make them jump. */}
       {(!isSite || status !== 'loading') && (

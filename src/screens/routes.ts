@@ -2,10 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Coordinate } from '../domain/geo';
 import type { Photo } from '../domain/photo';
 
 export type TabParamList = {
-  Map: undefined;
+  /** The camera moves to `focus` each time it is passed. */
+  Map: { focus: Coordinate } | undefined;
   List: undefined;
   Favorites: undefined;
   Settings: undefined;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
 import { Text } from './Text';
@@ -24,7 +24,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
           {message}
         </Text>
       )}
-      {children}
+      <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
 }
@@ -36,8 +36,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.xl,
-    paddingBottom: 64,
   },
   text: { maxWidth: 300, textAlign: 'center' },
+  actions: { minWidth: 220, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.sm },
   title: { marginTop: spacing.xs },
 });

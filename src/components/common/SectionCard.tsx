@@ -34,7 +34,7 @@ export function SectionCard({ title, caption, children }: SectionCardProps) {
           {title}
         </Text>
         {caption !== undefined && (
-          <Text variant="caption" color="textSecondary" style={styles.title}>
+          <Text variant="caption" color="textSecondary" isCapped style={styles.title}>
             {caption}
           </Text>
         )}

@@ -5,8 +5,8 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
@@ -14,6 +14,7 @@ import { radii, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { ActionBar } from './ActionBar';
 import { IconButton } from './IconButton';
+import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -24,10 +25,22 @@ interface SheetProps {
   onClose(): void;
   /** Pinned under the scrolling content. A sheet with a footer is full height; any other fits its content. */
   footer?: ReactNode;
+  /** Leaves the screen behind undimmed, for a sheet whose controls change that screen. */
+  isBackdropClear?: boolean;
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+/** A sibling of the navigator, which VoiceOver then skips. `View` ignores `aria-modal` on the phone. */
+function ModalContainer({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+function Backdrop({ isClear = false, ...props }: BottomSheetBackdropProps & { isClear?: boolean }) {
   const styles = useStyles();
   return (
     <BottomSheetBackdrop
@@ -35,13 +48,17 @@ function Backdrop(props: BottomSheetBackdropProps) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}
-      style={[props.style, styles.backdrop]}
+      style={[props.style, isClear ? styles.clearBackdrop : styles.backdrop]}
     />
   );
 }
 
+function ClearBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} isClear />;
+}
+
 /** A modal bottom sheet. Its content renders outside the navigator, so it has no navigation context. */
-export function Sheet({ title, isOpen, onClose, footer, children }: SheetProps) {
+export function Sheet({ title, isOpen, onClose, footer, isBackdropClear = false, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -95,14 +112,14 @@ export function Sheet({ title, isOpen, onClose, footer, children }: SheetProps) 
       enableContentPanningGesture={!footer}
       snapPoints={footer ? FULL_HEIGHT_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      containerComponent={ModalContainer}
+      backdropComponent={isBackdropClear ? ClearBackdrop : Backdrop}
       backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       {footer ? (
-        <View role="dialog" aria-label={title} aria-modal style={styles.fullHeight}>
+        <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.fullHeight}>
           {header}
           <BottomSheetScrollView>
             <View style={styles.content}>{children}</View>
@@ -111,7 +128,12 @@ export function Sheet({ title, isOpen, onClose, footer, children }: SheetProps) 
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View role="dialog" aria-label={title} aria-modal style={{ paddingBottom: insets.bottom }}>
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={{ paddingBottom: insets.bottom }}
+          >
             {header}
             <View style={styles.content}>{children}</View>
           </View>
@@ -121,11 +143,11 @@ export function Sheet({ title, isOpen, onClose, footer, children }: SheetProps) 
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, floating }) => ({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
-  background: { borderRadius: radii.sheet, backgroundColor: colors.background },
-  handle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  handleIndicator: { width: 40, backgroundColor: colors.border },
+  clearBackdrop: { backgroundColor: 'transparent' },
+  background: { ...floating, borderRadius: radii.sheet, backgroundColor: colors.background },
   fullHeight: { flex: 1 },
   header: {
     flexDirection: 'row',

@@ -22,7 +22,7 @@ export function StatusRow({ icon, message, button }: StatusRowProps) {
           {message}
         </Text>
       </View>
-      {button && <Button {...button} variant="tonal" isCompact />}
+      {button && <Button {...button} variant="tonal" isCompact style={styles.button} />}
     </View>
   );
 }
@@ -35,6 +35,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  status: { flexGrow: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  status: { flexGrow: 100, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Grows only when it wraps onto a line of its own.
+  button: { flexGrow: 1 },
   message: { flex: 1 },
 });

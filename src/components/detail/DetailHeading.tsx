@@ -1,8 +1,11 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../styles/metrics';
+import { iconSizes, sizes, spacing } from '../../styles/metrics';
+import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 
 interface DetailHeadingProps {
   tags: ReactNode;
@@ -10,9 +13,10 @@ interface DetailHeadingProps {
   subtitle: string;
   /** A button beside the name. */
   trailing?: ReactNode;
+  onShowOnMap(): void;
 }
 
-export function DetailHeading({ tags, name, subtitle, trailing }: DetailHeadingProps) {
+export function DetailHeading({ tags, name, subtitle, trailing, onShowOnMap }: DetailHeadingProps) {
   return (
     <View style={styles.heading}>
       <View style={styles.tags}>{tags}</View>
@@ -22,7 +26,17 @@ export function DetailHeading({ tags, name, subtitle, trailing }: DetailHeadingP
         </Text>
         {trailing}
       </View>
-      <Text color="textSecondary">{subtitle}</Text>
+      <View style={styles.subtitleRow}>
+        <Text color="textSecondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+        <Touchable onPress={onShowOnMap} style={styles.mapButton}>
+          <Icon icon={MapIcon} color="primary" size={iconSizes.sm} />
+          <Text variant="label" color="primary" isCapped>
+            Show on map
+          </Text>
+        </Touchable>
+      </View>
     </View>
   );
 }
@@ -32,4 +46,20 @@ const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginBottom: 6 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
+  subtitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  subtitle: { flexShrink: 1 },
+  // The margins absorb most of the height that the touch target adds to the line.
+  mapButton: {
+    marginVertical: -spacing.sm,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
 });

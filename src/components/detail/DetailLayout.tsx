@@ -25,6 +25,9 @@ const ART_CLEAR_RATIO = 0.34;
 const MAX_ART_CLEAR_HEIGHT = 240;
 const PARALLAX_RATIO = 0.4;
 
+/** Holds the visible section still when one above it changes height. Index 0 is the background. */
+const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 1 };
+
 export interface DetailLayoutHandle {
   /** Scrolls `view`, a descendant, to just under the top bar, where the keyboard cannot cover it. */
   scrollToView(view: View): void;
@@ -45,11 +48,11 @@ export function DetailLayout({ ref, id, place, landscape, onBack, children }: De
   const dispatch = useAppDispatch();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<Animated.ScrollView>(null);
-  const contentRef = useRef<View>(null);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const clearHeight = Math.min(useSafeAreaFrame().width * ART_CLEAR_RATIO, MAX_ART_CLEAR_HEIGHT);
-  const contentTop = useSafeAreaInsets().top + TOP_BAR_HEIGHT + clearHeight;
+  const topBarBottom = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const contentTop = topBarBottom + clearHeight;
   const artHeight = contentTop + radii.sheet;
   const parallaxRatio = isMotionReduced ? 0 : PARALLAX_RATIO;
 
@@ -63,9 +66,11 @@ export function DetailLayout({ ref, id, place, landscape, onBack, children }: De
 
   useImperativeHandle(ref, () => ({
     scrollToView(view) {
-      if (contentRef.current === null) return;
-      view.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: clearHeight + y - spacing.sm, animated: !isMotionReduced }),
+      view.measure((_x, _y, _width, _height, _pageX, pageY) =>
+        scrollRef.current?.scrollTo({
+          y: scrollOffset.get() + pageY - topBarBottom - spacing.sm,
+          animated: !isMotionReduced,
+        }),
       );
     },
   }));
@@ -88,11 +93,11 @@ export function DetailLayout({ ref, id, place, landscape, onBack, children }: De
           ref={scrollRef}
           onScroll={handleScroll}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrollContent, { paddingTop: contentTop }]}
+          maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+          contentContainerStyle={[styles.content, { paddingTop: contentTop + spacing.lg }]}
         >
-          <View ref={contentRef} style={styles.content}>
-            {children}
-          </View>
+          <View aria-hidden style={[styles.background, { top: contentTop }]} />
+          {children}
         </Animated.ScrollView>
       </KeyboardAvoidingView>
       <ActionBar>
@@ -125,11 +130,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     transformOrigin: 'top',
   },
   body: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    padding: spacing.lg,
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  background: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

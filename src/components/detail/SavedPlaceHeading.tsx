@@ -15,7 +15,7 @@ const REMOVED_SITE_NOTICE = 'This site may have closed or started charging. Chec
 const OWN_SPOT_NOTICE = 'This is not a verified free site. Check that camping is allowed before you go.';
 
 /** Heads a favorite whose site is gone, or a custom waypoint. */
-export function SavedPlaceHeading({ place }: { place: SavedPlace }) {
+export function SavedPlaceHeading({ place, onShowOnMap }: { place: SavedPlace; onShowOnMap(): void }) {
   const isRemovedSite = isFavorite(place);
   return (
     <>
@@ -24,12 +24,9 @@ export function SavedPlaceHeading({ place }: { place: SavedPlace }) {
         subtitle={
           isRemovedSite ? `${getStateName(place.state)} · no longer in database` : formatCoordinate(place)
         }
+        onShowOnMap={onShowOnMap}
         tags={
-          isRemovedSite ? (
-            <Tag label="Removed site" tone="warning" />
-          ) : (
-            <Tag label="Your own spot" tone="muted" />
-          )
+          isRemovedSite ? <Tag label="Removed site" tone="warning" /> : <Tag label="Your spot" tone="muted" />
         }
         trailing={<RenameSpotButton id={getPlaceId(place)} />}
       />

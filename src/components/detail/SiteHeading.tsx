@@ -12,14 +12,21 @@ function formatStayLimit({ stayLimitDays }: Site): string | null {
   return stayLimitDays === null ? null : formatCount(stayLimitDays, 'day');
 }
 
+interface SiteHeadingProps {
+  summary: SiteSummary;
+  site: Site | null;
+  onShowOnMap(): void;
+}
+
 /** Draws from `summary` at once; `site` fills in the bearing and the stay limit when it has loaded. */
-export function SiteHeading({ summary, site }: { summary: SiteSummary; site: Site | null }) {
+export function SiteHeading({ summary, site, onShowOnMap }: SiteHeadingProps) {
   const units = useUnits();
   return (
     <>
       <DetailHeading
         name={summary.name}
         subtitle={site ? formatTownBearing(site, units) : formatSiteLocation(summary)}
+        onShowOnMap={onShowOnMap}
         tags={
           <>
             <LandTag landType={summary.landType} />

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAppSelector } from '../../hooks/useStore';
 import { spacing } from '../../styles/metrics';
 import { Text } from '../common/Text';
 import { FavoriteRow } from './FavoriteRow';
@@ -15,6 +16,16 @@ const getKey = (id: string) => id;
 interface FavoriteListProps {
   placeIds: readonly string[];
   onPlacePress(id: string): void;
+}
+
+function DistanceOriginNote() {
+  const chosenArea = useAppSelector((state) => state.browse.chosenArea);
+  if (chosenArea === null) return null;
+  return (
+    <Text variant="secondary" color="textSecondary" style={styles.originNote}>
+      {`Distances from ${chosenArea.label}`}
+    </Text>
+  );
 }
 
 function SwipeHint() {
@@ -41,12 +52,14 @@ export function FavoriteList({ placeIds, onPlacePress }: FavoriteListProps) {
       keyExtractor={getKey}
       renderItem={renderRow}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      ListHeaderComponent={DistanceOriginNote}
       ListFooterComponent={SwipeHint}
     />
   );
 }
 
-// The bottom padding lets the last row scroll clear of the Undo toast.
 const styles = StyleSheet.create({
+  originNote: { paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
+  // The bottom padding lets the last row scroll clear of the Undo toast.
   hint: { paddingTop: spacing.sm, paddingBottom: 64, paddingHorizontal: spacing.lg, textAlign: 'center' },
 });

@@ -37,7 +37,7 @@ export function SaveSpotSheet({ coordinate, isOpen, onClose, onSaved }: SaveSpot
       <ListRow
         leading={<IconBadge icon={MapPin} size={44} />}
         title={formatCoordinate(coordinate)}
-        subtitle="Your own spot, not a verified free site"
+        subtitle="Your spot · not a verified free site"
       />
     </SpotNameSheet>
   );

@@ -92,8 +92,8 @@ export function SpotNameSheet({
       </Sheet>
       <Sheet title="Discard this name?" isOpen={isClosing} onClose={resumeEditing}>
         <Text color="textSecondary">What you typed hasn’t been saved.</Text>
-        <Button label="Keep editing" variant="tonal" onPress={resumeEditing} />
         <Button label="Discard" variant="destructive" onPress={onClose} />
+        <Button label="Keep editing" variant="tonal" onPress={resumeEditing} />
       </Sheet>
     </>
   );

@@ -21,8 +21,8 @@ function selectHint({ browse, location }: RootState): string {
   if (location.anchor !== null) return 'In a straight line from you.';
   if (location.permission === 'denied')
     return 'Location is off. Turn it on, or search for a town, to filter by distance.';
-  if (location.status === 'locating') return 'Finding your position…';
-  return 'Ignored until your position is known or you search for a town.';
+  if (location.status === 'locating') return 'Finding your location…';
+  return 'Ignored until your location is known or you search for a town.';
 }
 
 export function DistanceFilter({ draft, onChange }: FilterControlProps) {

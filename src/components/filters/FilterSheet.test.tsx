@@ -74,7 +74,7 @@ it.each([
 it('ignores the distance, with a hint, while the position is unknown', async () => {
   await renderFilters();
   await moveSlider('Maximum distance', 100);
-  expect(screen.getByText(/Ignored until your position is known/)).toBeOnTheScreen();
+  expect(screen.getByText(/Ignored until your location is known/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Apply · 2 sites' })).toBeOnTheScreen();
 });
 

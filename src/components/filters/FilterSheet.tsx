@@ -9,6 +9,7 @@ import { filtersApplied, filtersReset } from '../../store/settingsSlice';
 import { spacing } from '../../styles/metrics';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
 import { AmenityFilter } from './AmenityFilter';
 import { DistanceFilter } from './DistanceFilter';
 import { ElevationFilter } from './ElevationFilter';
@@ -23,6 +24,17 @@ function ApplyButton({ draft, onPress }: { draft: FilterSettings; onPress(): voi
       onPress={onPress}
       style={styles.applyButton}
     />
+  );
+}
+
+/** The sheet covers the search field, whose text also limits every count. */
+function SearchScopeNote() {
+  const searchText = useAppSelector((state) => state.browse.searchText.trim());
+  if (searchText === '') return null;
+  return (
+    <Text variant="secondary" color="textSecondary">
+      {`Counting only the sites that match “${searchText}”.`}
+    </Text>
   );
 }
 
@@ -59,11 +71,12 @@ export function FilterSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): v
       onClose={handleClose}
       footer={
         <>
-          <Button label="Reset" variant="tonal" onPress={handleReset} style={styles.resetButton} />
+          <Button label="Reset" variant="tonal" onPress={handleReset} />
           <ApplyButton draft={draft} onPress={handleApply} />
         </>
       }
     >
+      <SearchScopeNote />
       <AmenityFilter {...controlProps} />
       <DistanceFilter {...controlProps} />
       <LandFilter {...controlProps} />
@@ -74,6 +87,5 @@ export function FilterSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): v
 }
 
 const styles = StyleSheet.create({
-  resetButton: { paddingHorizontal: spacing.xl },
-  applyButton: { flex: 1 },
+  applyButton: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -33,9 +33,10 @@ export function FilterSlider({
   const activeColor = disabled ? colors.border : colors.primary;
   return (
     <View>
+      {/* The slider is not a `View`, so the phone reads only the `accessibility*` props. */}
       <Slider
-        aria-label={label}
-        aria-valuetext={valueText}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         aria-disabled={disabled}
         disabled={disabled}
         tapToSeek

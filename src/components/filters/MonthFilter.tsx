@@ -39,5 +39,5 @@ export function MonthFilter({ draft, onChange }: FilterControlProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '22%' },
+  cell: { flexGrow: 1, flexBasis: '22%' },
 });

@@ -3,10 +3,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { createPointArea, createTownArea } from '../../domain/chosenArea';
+import { createPointArea } from '../../domain/chosenArea';
 import { parseCoordinates } from '../../domain/coordinates';
 import type { ChosenArea } from '../../domain/position';
-import type { Suggestion } from '../../domain/suggestions';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectSuggestions } from '../../store/browseSelectors';
@@ -17,13 +16,7 @@ import { ChipRow } from '../common/ChipRow';
 import { FilterButton } from '../filters/FilterButton';
 import { AreaChip } from '../search/AreaChip';
 import { SearchField } from '../search/SearchField';
-
-function getSuggestedAreas(suggestions: readonly Suggestion[]): ChosenArea[] {
-  return suggestions.flatMap((suggestion) => {
-    if (suggestion.kind === 'town') return createTownArea(suggestion.town);
-    return suggestion.kind === 'coordinate' ? createPointArea(suggestion.coordinate) : [];
-  });
-}
+import { getSuggestedAreas } from './getSuggestedAreas';
 
 /** The list itself shows the matching sites, so only towns and coordinates are suggested, as chips. */
 export function ListSearchBar() {

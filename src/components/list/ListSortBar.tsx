@@ -37,7 +37,13 @@ export function ListSortBar({ siteCount }: { siteCount: number }) {
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
-        <Text variant="secondary" color="textSecondary" aria-live="polite" isCapped style={styles.count}>
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          accessibilityLiveRegion="polite"
+          isCapped
+          style={styles.count}
+        >
           {formatCount(siteCount, 'free site')}
         </Text>
         <SegmentedControl label="Sort by" options={SORT_OPTIONS} value={sort} onChange={changeSort} />

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
+import { SHEET_HANDLE_HEIGHT, SheetHandle } from '../common/SheetHandle';
 
-const HANDLE_HEIGHT = 16;
 const BOTTOM_MARGIN = spacing.md;
 const MAX_WINDOW_FRACTION = 0.5;
 
@@ -32,8 +32,7 @@ export function MapCard({ label, onClose, onHeightChange, children }: MapCardPro
       maxDynamicContentSize={maxHeight}
       style={styles.sheet}
       backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      handleComponent={SheetHandle}
       onClose={onClose}
     >
       <BottomSheetScrollView>
@@ -43,7 +42,9 @@ export function MapCard({ label, onClose, onHeightChange, children }: MapCardPro
           aria-live="polite"
           onAccessibilityEscape={onClose}
           onLayout={({ nativeEvent }) =>
-            onHeightChange(Math.min(maxHeight, nativeEvent.layout.height + HANDLE_HEIGHT) + BOTTOM_MARGIN)
+            onHeightChange(
+              Math.min(maxHeight, nativeEvent.layout.height + SHEET_HANDLE_HEIGHT) + BOTTOM_MARGIN,
+            )
           }
           style={styles.content}
         >
@@ -54,10 +55,8 @@ export function MapCard({ label, onClose, onHeightChange, children }: MapCardPro
   );
 }
 
-const useStyles = createThemedStyles(({ colors, floating }) => ({
+const useStyles = createThemedStyles(({ floating }) => ({
   sheet: { marginHorizontal: spacing.md },
   background: { ...floating, borderRadius: radii.sheet },
-  handle: { height: HANDLE_HEIGHT, justifyContent: 'center', padding: 0 },
-  handleIndicator: { width: 40, backgroundColor: colors.border },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 }));

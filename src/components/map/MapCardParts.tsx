@@ -33,7 +33,7 @@ export function MapCardButtons({ secondary, primary }: { secondary: ButtonProps;
   return (
     <View style={styles.buttons}>
       <Button {...secondary} variant="tonal" style={styles.button} />
-      <Button {...primary} style={styles.button} />
+      <Button {...primary} style={[styles.button, styles.primaryButton]} />
     </View>
   );
 }
@@ -43,5 +43,7 @@ const styles = StyleSheet.create({
   text: { flex: 1, justifyContent: 'center', gap: 2 },
   trailing: { margin: -spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  // Evens out the width that the secondary button's icon takes.
+  primaryButton: { flexGrow: 2 },
 });

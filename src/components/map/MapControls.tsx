@@ -63,7 +63,12 @@ export function MapControls({ bottomInset, onLocate, onListSitesInView }: MapCon
         />
       )}
       {isOsm && <OsmAttribution />}
-      <Sheet title="Map type" isOpen={isMapTypeSheetOpen} onClose={() => setIsMapTypeSheetOpen(false)}>
+      <Sheet
+        title="Map type"
+        isBackdropClear
+        isOpen={isMapTypeSheetOpen}
+        onClose={() => setIsMapTypeSheetOpen(false)}
+      >
         <MapTypePicker />
       </Sheet>
     </View>
@@ -81,6 +86,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: ATTRIBUTION_HEIGHT,
     pointerEvents: 'box-none',
+    // Without a stacking context, the attribution's negative zIndex places it under the native map.
+    isolation: 'isolate',
   },
   buttons: { gap: spacing.sm },
 });

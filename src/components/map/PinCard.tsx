@@ -42,14 +42,14 @@ function describePlace(place: SiteSummary | SavedPlace, units: Units) {
   if (isFavorite(place)) {
     return {
       thumbnail: <StateThumbnail site={place} tone="muted" />,
-      subtitle: getStateName(place.state),
-      facts: <Tag label="no longer in database" tone="muted" />,
+      subtitle: `${getStateName(place.state)} · no longer in database`,
+      facts: <Tag label="Removed site" tone="warning" />,
     };
   }
   return {
-    thumbnail: <IconBadge icon={MapPin} tone="warning" size={48} />,
+    thumbnail: <IconBadge icon={MapPin} size={48} />,
     subtitle: formatCoordinate(place),
-    facts: <Tag label="Your spot, not a verified free site" tone="warning" />,
+    facts: <Tag label="Your spot · not a verified free site" tone="muted" />,
   };
 }
 

@@ -14,8 +14,8 @@ export function StatusBarScrim() {
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.mapLand} stopOpacity={0.95} />
-            <Stop offset="0.55" stopColor={colors.mapLand} stopOpacity={0.75} />
+            <Stop offset="0" stopColor={colors.mapLand} stopOpacity={1} />
+            <Stop offset="0.55" stopColor={colors.mapLand} stopOpacity={0.9} />
             <Stop offset="1" stopColor={colors.mapLand} stopOpacity={0} />
           </LinearGradient>
         </Defs>

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { MOAB } from '../../../test/createTestDependencies';
 import { createTestServices } from '../../../test/createTestServices';
 import { advanceClock, pressAndSettle, renderOnline, setUpFakeClock, SITE } from '../../../test/renderOnline';
+import { positionExpired } from '../../store/locationSlice';
 import { DriveSection } from './DriveSection';
 
 const SECTION = <DriveSection site={SITE} />;
@@ -62,4 +63,18 @@ it.each([
   const dependencies = await renderOnline(SECTION, { permission: 'granted' });
   await emitLocation(dependencies, { status: 'fixed', position: { ...MOAB, lat: MOAB.lat + latDelta } });
   expect(dependencies.services.routes.fetchRouteEstimate).toHaveBeenCalledTimes(requestCount);
+});
+
+it('hides the route from a distant origin while the new one loads', async () => {
+  const dependencies = await renderOnline(SECTION, { permission: 'granted' });
+  dependencies.services.routes.fetchRouteEstimate.mockReturnValue(new Promise(() => {}));
+  await emitLocation(dependencies, { status: 'fixed', position: { ...MOAB, lat: MOAB.lat + 2 } });
+  expect(screen.queryByText(ESTIMATE_TEXT)).toBeNull();
+});
+
+it('hides the route when the position has expired', async () => {
+  const { store } = await renderOnline(SECTION, { permission: 'granted' });
+  act(() => void store.dispatch(positionExpired()));
+  await advanceClock();
+  expect(screen.queryByText(ESTIMATE_TEXT)).toBeNull();
 });

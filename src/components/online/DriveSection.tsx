@@ -14,6 +14,7 @@ import { useUnits } from '../../hooks/useUnits';
 import { openSystemSettings } from '../../store/handOffs';
 import { requestLocation } from '../../store/locationSlice';
 import { onlineApi } from '../../store/onlineApi';
+import { routeResource } from '../../store/onlineResources';
 import { sizes, spacing } from '../../styles/metrics';
 import { IconBadge } from '../common/IconBadge';
 import { SectionCard } from '../common/SectionCard';
@@ -40,7 +41,7 @@ function DriveContent({ site }: { site: OnlineSite }) {
   const isOnline = useAppSelector((state) => state.connectivity.isOnline);
   const permission = useAppSelector((state) => state.location.permission);
   const isUnavailable = useAppSelector((state) => state.location.status === 'unavailable');
-  const origin = useAppSelector((state) => state.location.anchor);
+  const origin = useAppSelector(({ location }) => location.position && location.anchor);
   const handleLocate = () => void dispatch(requestLocation());
 
   if (origin !== null) return <RouteState site={site} origin={origin} />;
@@ -73,7 +74,11 @@ function DriveContent({ site }: { site: OnlineSite }) {
 }
 
 function RouteState({ site: { lat, lon }, origin }: { site: OnlineSite; origin: Coordinate }) {
-  const route = useOnlineResource(onlineApi.endpoints.route, { site: { lat, lon }, origin });
+  const request = { site: { lat, lon }, origin };
+  const route = useOnlineResource(onlineApi.endpoints.route, request);
+  // While a new origin's route loads, `route` still holds that of the previous origin.
+  if (route.value && !routeResource.matchesRequest?.(route.value, request)) return <DriveSkeleton />;
+
   const estimate = route.value?.estimate;
   return (
     <SectionState
@@ -93,7 +98,9 @@ function RouteSummary({ estimate }: { estimate: RouteEstimate }) {
     <View style={styles.summary}>
       <IconBadge icon={Route} />
       <View style={styles.text}>
-        <Text variant="sheetTitle">{formatRouteEstimate(estimate, units)}</Text>
+        <Text variant="sheetTitle" isCapped>
+          {formatRouteEstimate(estimate, units)}
+        </Text>
         <Text variant="caption" color={roadGapM ? 'warning' : 'textSecondary'}>
           {roadGapM
             ? `The mapped road ends ${formatMeters(roadGapM, units)} from the site`

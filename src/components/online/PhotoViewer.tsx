@@ -64,7 +64,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
       <View
         role="dialog"
         aria-label="Photos"
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={styles.viewer}
       >
@@ -89,7 +89,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           <>
             <Animated.View style={[styles.bar, styles.topBar, { paddingTop: insets.top }, fadeStyle]}>
               <IconButton icon={X} label="Close" onPress={onClose} />
-              <Text variant="button" aria-live="polite" isCapped style={styles.counter}>
+              <Text variant="button" accessibilityLiveRegion="polite" isCapped style={styles.counter}>
                 {`${index + 1} of ${photos.length}`}
               </Text>
               <IconButton

@@ -28,13 +28,13 @@ export function LocationNotice(props: Pick<NoticeProps, 'onDismiss' | 'isFloatin
       />
     );
   }
-  if (status === 'locating') return <Notice {...props} icon={Locate} message="Finding your position…" />;
+  if (status === 'locating') return <Notice {...props} icon={Locate} message="Finding your location…" />;
   if (status === 'unavailable') {
     return (
       <Notice
         {...props}
         icon={Satellite}
-        message="Can’t get a position. Try again under open sky."
+        message="Couldn’t find your location. Try under open sky."
         button={{ label: 'Retry', onPress: () => dispatch(requestLocation()) }}
       />
     );
@@ -44,7 +44,7 @@ export function LocationNotice(props: Pick<NoticeProps, 'onDismiss' | 'isFloatin
       <Notice
         {...props}
         icon={Locate}
-        message="Your position is approximate, so distances may be off."
+        message="Location is approximate. Distances may be off."
         button={settingsButton}
       />
     );

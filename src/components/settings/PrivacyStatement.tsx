@@ -7,7 +7,7 @@ import { Text } from '../common/Text';
 
 const PARAGRAPHS = [
   'Pinyon has no account and no tracking. Favorites and notes stay on this phone.',
-  'Opening a spot online sends its coordinates to the weather, photo, trail and routing services. Routing also gets your approximate position.',
+  'Opening a spot online sends its coordinates to the weather, photo, trail and routing services. Routing also gets your approximate location.',
   'The map requests the area you view from Google or OpenStreetMap, under their privacy policies.',
 ];
 

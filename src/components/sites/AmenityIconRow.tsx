@@ -2,14 +2,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { AMENITY_LABELS } from '../../domain/labels';
 import { AMENITIES, type AmenityFlags } from '../../domain/site';
-import { iconSizes, spacing } from '../../styles/metrics';
+import { iconSizes } from '../../styles/metrics';
 import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
 import { AMENITY_ICONS } from './amenityIcons';
 
 /** The icons of the amenities that a site is reported to have. */
 export function AmenityIconRow({ site }: { site: AmenityFlags }) {
   const amenities = AMENITIES.filter((amenity) => site[amenity]);
-  if (amenities.length === 0) return null;
+  if (amenities.length === 0) {
+    return (
+      <Text variant="caption" color="textSecondary" isCapped>
+        No amenities reported
+      </Text>
+    );
+  }
   return (
     <View style={styles.row}>
       {amenities.map((amenity) => (
@@ -22,5 +29,5 @@ export function AmenityIconRow({ site }: { site: AmenityFlags }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    columnGap: 6,
     rowGap: spacing.xs,
     marginTop: 5,
   },

@@ -34,7 +34,7 @@ export function ImportScreen({ step, isUpdate }: { step: ImportStep; isUpdate: b
         <View role="progressbar" aria-label={label} style={styles.track}>
           <View style={[styles.fill, { width }]} />
         </View>
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" style={styles.label}>
           {label}
         </Text>
       </EmptyState>
@@ -43,6 +43,7 @@ export function ImportScreen({ step, isUpdate }: { step: ImportStep; isUpdate: b
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { width: 200, marginTop: spacing.md, borderRadius: radii.pill, backgroundColor: colors.border },
+  track: { marginVertical: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.border },
+  label: { textAlign: 'center' },
   fill: { height: 6, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

@@ -4,8 +4,8 @@ import { useDeviceState } from '../../hooks/useDeviceState';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { loadGeography, startApp } from '../../store/startup';
 import { ImportScreen } from './ImportScreen';
+import { LaunchScreen } from './LaunchScreen';
 import { StartupFailureScreen } from './StartupFailureScreen';
-import { StartupLayout } from './StartupLayout';
 
 /** Starts the app, and renders `children` once the sites are loaded. */
 export function StartupGate({ children }: { children: ReactNode }) {
@@ -24,7 +24,7 @@ export function StartupGate({ children }: { children: ReactNode }) {
 
   switch (startup.status) {
     case 'launching':
-      return <StartupLayout />;
+      return <LaunchScreen />;
     case 'importing':
       return <ImportScreen step={startup.step} isUpdate={startup.isUpdate} />;
     case 'failed':

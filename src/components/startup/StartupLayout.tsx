@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../styles/theme';
 
 /** The full-screen ground of every state that shows without the navigator. */
-export function StartupLayout({ children }: { children?: ReactNode }) {
+export function StartupLayout({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
