@@ -54,3 +54,14 @@ test('keeps the units after a restart', async ({ page, preview }) => {
 
   await expect(page.getByRole('region', { name: 'Typical temperatures' })).toContainText('°C, estimated');
 });
+
+test('shows a site on the map', async ({ page, preview }) => {
+  await preview.open();
+  await preview.openSite(site.name);
+  await page.getByRole('button', { name: 'Show on map' }).click();
+
+  await expect(page.getByRole('region', { name: 'Selected pin' })).toContainText(site.name);
+  await expect(
+    page.getByRole('region', { name: 'Map' }).getByRole('button', { name: site.name }),
+  ).toBeInViewport();
+});

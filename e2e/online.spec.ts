@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { getSection, openPhotoViewer, SITE_NAME, waitForSections } from './support/onlineSections';
+import {
+  getSection,
+  openPhotoViewer,
+  scrollToSection,
+  SITE_NAME,
+  waitForSections,
+} from './support/onlineSections';
 
 const CENTER = { x: 195, y: 400 };
 const DRAG_STEP_COUNT = 80;
@@ -33,6 +39,20 @@ test('shows cached weather after an offline restart', async ({ page, preview }) 
   await preview.restart();
   await preview.openSite(SITE_NAME);
   await expect(getSection(page, 'Weather')).toContainText('Observed');
+});
+
+test('keeps the visible section still when the sections above it load', async ({ page, preview }) => {
+  await preview.open({ connectivity: 'offline' });
+  await preview.openSite(SITE_NAME);
+  await waitForSections(page);
+  await scrollToSection(page, 'Drive');
+  const readTop = async () => (await getSection(page, 'Drive').boundingBox())?.y ?? NaN;
+  const expectedTop = await readTop();
+
+  await preview.update({ connectivity: 'online' });
+  await expect(getSection(page, 'Weather')).toContainText('Observed');
+  await expect(getSection(page, 'Photos nearby')).toContainText('+15');
+  expect(await readTop()).toBeCloseTo(expectedTop, -0.5);
 });
 
 test('gives each skeleton the height of its content', async ({ page, preview }) => {

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { SITE_NAME } from './support/onlineSections';
 import { LAUNCH_TIMEOUT_MS } from './support/Preview';
 
 const OFFLINE_BANNER = 'Offline — map tiles unavailable';
@@ -121,7 +122,7 @@ test.describe('in a narrow window', () => {
 
   test('shows the link or text that a hand-off sends, by the current settings', async ({ page, preview }) => {
     await preview.open({ os: 'android' });
-    await preview.openSite('Hartman Rocks');
+    await preview.openSite(SITE_NAME);
     const plannerButton = page.getByRole('button', { name: 'Send to trip planner' });
 
     await plannerButton.click();
@@ -129,6 +130,6 @@ test.describe('in a narrow window', () => {
 
     await preview.update({ planner: 'missing' });
     await plannerButton.click();
-    expect(await preview.readHandOff('Share sheet')).toMatch(/^Hartman Rocks.* — /);
+    expect(await preview.readHandOff('Share sheet')).toContain(`${SITE_NAME} — `);
   });
 });

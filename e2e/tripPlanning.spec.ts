@@ -54,6 +54,7 @@ test('plans a trip offline with the location denied, and restores it from a GPX 
 
   const gpx = await test.step('export', async () => {
     await preview.openTab('Favorites');
+    await expect(page.getByText('Distances from Moab, UT')).toBeVisible();
     await page.getByRole('button', { name: 'Export or import' }).click();
     const [download] = await Promise.all([
       page.waitForEvent('download'),

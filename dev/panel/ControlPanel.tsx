@@ -35,9 +35,10 @@ export function ControlPanel() {
         <p>Samples, unless live. A cached result shows first.</p>
       </section>
       <section>
-        <h2 className="eyebrow">Storage</h2>
+        <h2 className="eyebrow">Start-up</h2>
+        <OptionField name="launch" label="Launch" />
         <OptionField name="siteImport" label="Site import" />
-        <p>The import runs after a reset.</p>
+        <p>Both apply after a reset.</p>
         <button onClick={resetStorage}>Reset storage</button>
       </section>
     </aside>

@@ -30,6 +30,8 @@ const OPTION_LABELS: Record<PreviewSettings[PanelSettingName], string> = {
   noKey: 'No API key',
   roadGap: 'Road ends short',
   busy: 'Server busy',
+  malformed: 'Render error',
+  crash: 'Render error',
   failing: 'Failing',
   100: '100%',
   200: '200%',

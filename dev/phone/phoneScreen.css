@@ -41,6 +41,11 @@
   visibility: hidden;
 }
 
+/* Scroll anchoring stands in for `maintainVisibleContentPosition`, which skips a decorative background. */
+.phone-screen [aria-hidden='true'] {
+  overflow-anchor: none;
+}
+
 /* The text that has a `maxFontSizeMultiplier` on the phone. */
 .phone-screen :is([role='tab'], [data-testid='capped-text'], .leaflet-container) {
   --text-scale: min(var(--system-text-scale), 1.3);
@@ -56,6 +61,11 @@
   inset: 0;
   color: var(--text);
   pointer-events: none;
+}
+
+/* react-native-web has no `StatusBar`, which the photo viewer sets to light content. */
+.phone-screen:has([role='dialog'][aria-label='Photos']) .system-bars {
+  color-scheme: dark;
 }
 
 .status-bar {

@@ -15,7 +15,7 @@ import {
 const COMMON_MODES = ['normal', 'slow', 'empty', 'error', 'live'] as const;
 
 export const SERVICE_MODES = {
-  weather: [...COMMON_MODES, 'alerts', 'stale', 'partial'],
+  weather: [...COMMON_MODES, 'alerts', 'stale', 'partial', 'malformed'],
   photos: [...COMMON_MODES, 'few', 'broken', 'noKey'],
   routes: [...COMMON_MODES, 'roadGap'],
   trails: [...COMMON_MODES, 'busy'],
@@ -63,6 +63,11 @@ export function createStandInServices(
           stale: async () => ({
             ...(await createSampleObservation(coordinate)),
             observedAt: new Date(Date.now() - 5 * HOUR_MS).toISOString(),
+          }),
+          // React cannot render an object as text.
+          malformed: async () => ({
+            ...(await createSampleObservation(coordinate)),
+            clouds: JSON.parse('{}'),
           }),
           partial: async () => ({
             ...(await createSampleObservation(coordinate)),

@@ -10,6 +10,7 @@ export const SETTING_OPTIONS = {
   os: ['ios', 'android'],
   planner: ['installed', 'missing'],
   ...SERVICE_MODES,
+  launch: ['normal', 'slow', 'crash'],
   siteImport: ['normal', 'slow', 'failing'],
   textSize: ['100', '200'],
   systemBars: ['framed', 'always'],

@@ -9,13 +9,19 @@ import { locationProvider } from './location';
 import { documentPicker, links, sharing } from './sharing';
 import { keyValueStorage, openPersistedDatabase } from './storage';
 
+function CrashingMap(): never {
+  throw new Error('launch is set to "crash".');
+}
+
 export async function createPreviewDependencies(): Promise<AppDependencies> {
   const [database, bundledData] = await Promise.all([openPersistedDatabase(), loadBundledData()]);
   return {
     get operatingSystem() {
       return getSettings().os;
     },
-    MapView: PreviewMap,
+    get MapView() {
+      return getSettings().launch === 'crash' ? CrashingMap : PreviewMap;
+    },
     appearance,
     database,
     keyValueStorage,

@@ -3,6 +3,7 @@ import initSqlJs from 'sql.js';
 import type { SqlDatabase } from '../../src/platform/sqlDatabase';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { createSqlJsDatabase } from '../sqlJsDatabase';
+import { waitForSlowMode } from './waitForSlowMode';
 
 const CACHE_NAME = 'pinyon';
 const DATABASE_KEY = '/pinyon.sqlite';
@@ -19,7 +20,10 @@ export async function openPersistedDatabase(): Promise<SqlDatabase> {
 }
 
 export const keyValueStorage: KeyValueStorage = {
-  getItem: async (key) => localStorage.getItem(key),
+  async getItem(key) {
+    await waitForSlowMode('launch');
+    return localStorage.getItem(key);
+  },
   setItem: async (key, value) => localStorage.setItem(key, value),
 };
 

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import type { Site } from '../../src/domain/site';
+import type { Preview } from '../support/Preview';
 import { countKnownFields, findSite } from '../support/sites';
 import { defineScene } from './defineScene';
 
-const SITE_NAME = findSite((site) => site.state === 'CO' && countKnownFields(site)).name;
+const SITE = findSite((site) => site.state === 'CO' && countKnownFields(site));
 
 const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
 const typeSearch = (page: Page, text: string) => page.getByRole('searchbox').fill(text);
@@ -19,17 +21,39 @@ async function chooseMoab(page: Page) {
   await pressButton(page, 'Moab, UT');
 }
 
-defineScene('startup-import', { siteImport: 'slow' }, ({ page }) => page.getByRole('progressbar').waitFor());
+/** Imports site data in which three sites named after `SITE` share its coordinate. */
+async function importOverlappingSites(page: Page, preview: Preview) {
+  await page.route('**/sites.json', async (route) => {
+    const sites: Site[] = await (await route.fetch()).json();
+    const json = sites.map((site, index) =>
+      index < 2 ? { ...SITE, id: site.id, name: `${SITE.name} ${index + 2}` } : site,
+    );
+    await route.fulfill({ json });
+  });
+  await preview.resetStorage();
+}
+
+defineScene('startup-launch', { launch: 'slow' });
+defineScene('startup-import', { siteImport: 'slow' }, ({ page }) =>
+  page.getByText('Welcome to Pinyon').waitFor(),
+);
 defineScene('startup-failure', { siteImport: 'failing' }, ({ page }) =>
   page.getByRole('button', { name: 'Retry' }).waitFor(),
 );
 
 defineScene('map-clusters', { location: 'granted' });
 defineScene('map-offline', { connectivity: 'offline' }, ({ page }) => chooseMoab(page));
-defineScene('map-selected-pin', { location: 'granted' }, ({ page }) => selectSite(page, SITE_NAME));
+defineScene('map-selected-pin', { location: 'granted' }, ({ page }) => selectSite(page, SITE.name));
 defineScene('map-favorite', { location: 'granted' }, async ({ page }) => {
-  await selectSite(page, SITE_NAME);
+  await selectSite(page, SITE.name);
   await pressButton(page, 'Add to favorites');
+});
+defineScene('map-site-chooser', { location: 'granted' }, async ({ page, preview }) => {
+  await importOverlappingSites(page, preview);
+  await typeSearch(page, SITE.name);
+  await page.keyboard.press('Enter');
+  await pressButton(page, 'Cluster of 3 sites');
+  await page.getByRole('dialog', { name: '3 sites at this spot' }).waitFor();
 });
 defineScene('map-suggestions', {}, ({ page }) => typeSearch(page, 'cotton'));
 defineScene('map-no-search-match', {}, ({ page }) => typeSearch(page, 'zzyzzy'));
@@ -48,7 +72,7 @@ for (const mapType of ['Satellite', 'Terrain', 'OpenStreetMap']) {
     await pressButton(page, 'Map type');
     await page.getByRole('radio', { name: mapType }).click();
     await pressButton(page, 'Close');
-    await selectSite(page, SITE_NAME);
+    await selectSite(page, SITE.name);
   });
 }
 for (const location of ['slow', 'denied', 'noFix', 'approximate'] as const) {

@@ -55,6 +55,12 @@ defineScene('detail-offline', { connectivity: 'offline' }, async ({ page, previe
 
 const WAYPOINTS_BY_SCENE = {
   'own-spot': { name: 'Sunset ledge', lat: 38.6412, lon: -109.7731, note: 'Room for two vans' },
+  '60-character-name': {
+    name: 'Second pullout past the cattle guard on Gemini Bridges Trail',
+    lat: 38.5861,
+    lon: -109.7084,
+    note: '',
+  },
   'removed-site': {
     name: 'Mill Creek Flat',
     lat: 38.48,

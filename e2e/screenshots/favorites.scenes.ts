@@ -9,9 +9,12 @@ import {
   swipeRowAway,
 } from '../support/favorites';
 import type { Preview } from '../support/Preview';
+import { countKnownFields, findSite } from '../support/sites';
 import { defineScene, defineTransientScene } from './defineScene';
 
 type Fixtures = { page: Page; preview: Preview };
+
+const UTAH_SITE = findSite((site) => site.state === 'UT' && countKnownFields(site));
 
 const WAYPOINTS = [
   {
@@ -22,9 +25,9 @@ const WAYPOINTS = [
     addedAt: '2026-06-12T18:00:00Z',
   },
   {
-    name: 'Hartman Rocks Recreation Area',
-    lat: 38.50575,
-    lon: -106.94048,
+    name: UTAH_SITE.name,
+    lat: UTAH_SITE.lat,
+    lon: UTAH_SITE.lon,
     note: '',
     addedAt: '2026-05-30T18:00:00Z',
   },

@@ -12,7 +12,7 @@ export const LAUNCH_TIMEOUT_MS = 90_000;
 export class Preview {
   constructor(readonly page: Page) {}
 
-  /** Waits for the tab bar, unless `settings.siteImport` delays or fails the launch. */
+  /** Waits for the tab bar, unless `settings.launch` or `settings.siteImport` delays or fails the launch. */
   async open(settings: Settings = {}): Promise<void> {
     const [bundleResponse] = await Promise.all([
       this.page.waitForResponse(/\.bundle\?/, { timeout: LAUNCH_TIMEOUT_MS }),
@@ -86,9 +86,11 @@ export class Preview {
   }
 
   private async waitForLaunch(): Promise<void> {
-    const { siteImport } = await this.getSettings();
+    const { launch, siteImport } = await this.getSettings();
     const launchedElement =
-      siteImport === 'normal' ? this.page.getByRole('tab') : this.page.locator('#root [dir=auto]');
+      launch === 'normal' && siteImport === 'normal'
+        ? this.page.getByRole('tab')
+        : this.page.locator('#root :is([dir=auto], [role=progressbar])');
     await launchedElement.first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 }

@@ -8,9 +8,12 @@ const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 const isExternalUrl = (url: URL) => url.protocol.startsWith('http') && !LOOPBACK_HOSTS.includes(url.hostname);
 
-export const test = baseTest.extend<{ preview: Preview }>({
+export const test = baseTest.extend<{ preview: Preview; expectedFault: RegExp | null }>({
+  /** Matches the faults that a test causes on purpose. */
+  expectedFault: [null, { option: true }],
+
   /** Fails the test on a console warning or error, an uncaught exception or a request to another host. */
-  context: async ({ context }, runTest) => {
+  context: async ({ context, expectedFault }, runTest) => {
     const faults = new Set<string>();
     context.on('console', (message) => {
       const type = message.type();
@@ -26,7 +29,10 @@ export const test = baseTest.extend<{ preview: Preview }>({
 
     await runTest(context);
 
-    expect([...faults], 'browser faults').toEqual([]);
+    expect(
+      [...faults].filter((fault) => !expectedFault?.test(fault)),
+      'browser faults',
+    ).toEqual([]);
   },
 
   preview: ({ page }, runTest) => runTest(new Preview(page)),
