@@ -1,6 +1,7 @@
 import { parseGeoNamesTowns } from './readTowns';
 
 function buildLine({
+  id = 1,
   name = 'Moab',
   lat = 38.57332,
   featureCode = 'PPL',
@@ -9,7 +10,7 @@ function buildLine({
   population = 5000,
 } = {}) {
   return [
-    1,
+    id,
     name,
     name,
     '',
@@ -40,6 +41,7 @@ it('gives a province its postal code', () => {
 });
 
 it.each([
+  { id: 5301692 },
   { country: 'MX' },
   { featureCode: 'PPLX' },
   { featureCode: 'PPLQ' },

@@ -26,11 +26,25 @@ const EXCLUDED_NAME = /\(historical\)|\b(School|Annex)$/;
 const NAME_QUALIFIER = /^City of (?=.*\(balance\))|\s*[(,].*$/g;
 const DUPLICATE_RADIUS_MI = 10;
 
+/** Each of these records repeats the population of a distant town of the same name, such as LeChee, Arizona. */
+const MISATTRIBUTED_IDS = new Set([
+  '4166047',
+  '4500957',
+  '4592485',
+  '4828864',
+  '4970940',
+  '5301692',
+  '5320513',
+  '5406421',
+  '5475667',
+]);
+
 function parseTown(line: string): Town[] {
-  const [, name = '', , , lat, lon, , featureCode = '', country, , adminCode = '', , , , population] =
+  const [id = '', name = '', , , lat, lon, , featureCode = '', country, , adminCode = '', , , , population] =
     line.split('\t');
   const state = country === 'CA' ? PROVINCE_BY_ADMIN_CODE[adminCode] : country === 'US' && adminCode;
   if (!state || !TOWN_FEATURE_CODE.test(featureCode) || EXCLUDED_NAME.test(name)) return [];
+  if (MISATTRIBUTED_IDS.has(id)) return [];
   return [
     {
       name: name.replace(NAME_QUALIFIER, ''),
