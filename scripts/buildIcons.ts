@@ -54,3 +54,4 @@ for (const scale of [2, 3]) {
   const outputPath = `${IOS_ASSETS}/LaunchLogo.imageset/logo@${scale}x.png`;
   writeTransparentImage(outputPath, ICON_SVGS.round, LAUNCH_LOGO_DP * scale);
 }
+writeTransparentImage('src/assets/images/launch-logo.png', ICON_SVGS.round, LAUNCH_LOGO_DP * 3);
