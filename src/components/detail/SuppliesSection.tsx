@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Navigation from 'lucide-react-native/icons/navigation';
 import WavesArrowDown from 'lucide-react-native/icons/waves-arrow-down';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Coordinate } from '../../domain/geo';
 import type { Site, SupplyPoint } from '../../domain/site';
@@ -16,7 +16,6 @@ import { Icon } from '../common/Icon';
 import { IconBadge } from '../common/IconBadge';
 import { ListRow } from '../common/ListRow';
 import { SectionCard } from '../common/SectionCard';
-import { Text } from '../common/Text';
 
 interface SupplyRowProps {
   title: string;
@@ -42,14 +41,7 @@ function SupplyRow({ title, icon, origin, point }: SupplyRowProps) {
       title={title}
       subtitle={subtitle}
       leading={<IconBadge icon={icon} />}
-      trailing={
-        <View style={styles.directions}>
-          <Icon icon={Navigation} color="primary" size={18} />
-          <Text variant="captionStrong" color="primary" isCapped>
-            Directions
-          </Text>
-        </View>
-      }
+      trailing={<Icon icon={Navigation} color="primary" size={18} />}
       onPress={() => void dispatch(openDirections({ ...point, name: point.name ?? title }))}
     />
   );
@@ -68,5 +60,4 @@ export function SuppliesSection({ site }: { site: Site }) {
 
 const styles = StyleSheet.create({
   list: { marginVertical: -spacing.sm },
-  directions: { alignItems: 'center', gap: 2 },
 });

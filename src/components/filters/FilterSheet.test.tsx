@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  submitSearch,
   toggleFilter,
 } from '../../../test/renderApp';
 
@@ -83,4 +84,12 @@ it('keeps the highest elevation above the lowest', async () => {
   await moveSlider('Highest elevation', 3000);
   await moveSlider('Lowest elevation', 6000);
   expect(screen.getByText('6,000 ft to 6,500 ft')).toBeOnTheScreen();
+});
+
+it('says when the search limits the counts', async () => {
+  await renderApp({ sites });
+  await openTab('List');
+  await submitSearch('Far');
+  await openFilters();
+  expect(screen.getByText('Counting only the sites that match “Far”.')).toBeOnTheScreen();
 });
