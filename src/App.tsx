@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
+import { SheetProvider } from './components/common/SheetProvider';
 import { ThemeProvider } from './components/common/ThemeProvider';
 import { ToastHost } from './components/common/ToastHost';
 import { CrashScreen } from './components/startup/CrashScreen';
@@ -23,9 +23,9 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
           <GestureHandlerRootView>
             <StartupGate>
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <BottomSheetModalProvider>
+                <SheetProvider>
                   <AppNavigator />
-                </BottomSheetModalProvider>
+                </SheetProvider>
               </ErrorBoundary>
             </StartupGate>
             <ToastHost />

@@ -45,7 +45,7 @@ export function useMapCamera(mapRef: RefObject<MapHandle | null>) {
       fitCamera(
         coordinates,
         sizeRef.current,
-        { top: topPadding, bottom: 2 * MARKER_MARGIN, horizontal: MARKER_MARGIN },
+        { top: topPadding, bottom: BUTTON_COLUMN.height + MARKER_MARGIN, horizontal: MARKER_MARGIN },
         maxZoom,
       );
 

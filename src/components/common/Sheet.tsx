@@ -5,8 +5,8 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useLayoutEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../../hooks/useBackButton';
@@ -15,6 +15,7 @@ import { createThemedStyles } from '../../styles/theme';
 import { ActionBar } from './ActionBar';
 import { IconButton } from './IconButton';
 import { SheetHandle } from './SheetHandle';
+import { SheetContainer } from './SheetProvider';
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -28,16 +29,6 @@ interface SheetProps {
   /** Leaves the screen behind undimmed, for a sheet whose controls change that screen. */
   isBackdropClear?: boolean;
   children: ReactNode;
-}
-
-/** A sibling of the navigator, which VoiceOver then skips. `View` ignores `aria-modal` on the phone. */
-function ModalContainer({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
 }
 
 function Backdrop({ isClear = false, ...props }: BottomSheetBackdropProps & { isClear?: boolean }) {
@@ -112,7 +103,7 @@ export function Sheet({ title, isOpen, onClose, footer, isBackdropClear = false,
       enableContentPanningGesture={!footer}
       snapPoints={footer ? FULL_HEIGHT_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       backdropComponent={isBackdropClear ? ClearBackdrop : Backdrop}
       backgroundStyle={styles.background}
       handleComponent={SheetHandle}
@@ -144,7 +135,6 @@ export function Sheet({ title, isOpen, onClose, footer, isBackdropClear = false,
 }
 
 const useStyles = createThemedStyles(({ colors, floating }) => ({
-  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   clearBackdrop: { backgroundColor: 'transparent' },
   background: { ...floating, borderRadius: radii.sheet, backgroundColor: colors.background },
