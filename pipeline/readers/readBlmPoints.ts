@@ -28,7 +28,7 @@ const CAPTURES = [
 const FEE_FLAGS: Record<string, FeeClaim> = { 'No Fee': 'free', Fee: 'charged' };
 /** Areas whose points are typed "No Fee" although BLM's text for the area states a boater pass or a nightly fee. */
 const FEE_AREA = /deschutes[ -]wild|john[ -]day[ -]wild|gerber-recreation/i;
-/** BLM charges for the permit to float the wild section of the Rogue, whose camps carry an "R" river mile. */
+/** Camps with an "R" river mile are on the wild Rogue, where boaters pay for a BLM permit. */
 const ROGUE_RIVER_MILE = /\bR\d+\.\d+ ?[LRI]\b/;
 const RIVER_CAMP_NAME = /\b[A-Z]\d+\.\d+ ?[LRI]\b|\w river camp\b/i;
 
