@@ -20,6 +20,8 @@ export function SheetProvider({ children }: PropsWithChildren) {
       <BottomSheetModalProvider>
         <View
           testID="sheet-provider-content"
+          // A flattened view would re-parent the native navigator each time that the next prop changes.
+          collapsable={false}
           importantForAccessibility={sheetCount > 0 ? 'no-hide-descendants' : 'auto'}
           style={styles.content}
         >
